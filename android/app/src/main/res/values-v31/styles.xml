@@ -1,0 +1,8 @@
+<resources>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenAnimatedIcon">@mipmap/ic_launcher</item>
+        <item name="android:windowSplashScreenBackground">@color/window_background</item>
+    </style>
+
+</resources>
