@@ -1,0 +1,46 @@
+import {getMonth, toLocalDate} from '../dates';
+import type {LocalDate} from '../dates';
+import type {JournalMonth} from '../journal/journalSummary';
+import {isScrapHighThroughout} from '../journal/scrap';
+import type {Acknowledgement} from '../records';
+import {parseSignalKey} from './signals';
+
+export interface AcknowledgementContext {
+  activeWarningKeys: ReadonlySet<string>;
+  journalMonths: readonly JournalMonth[];
+  highScrapPct: number;
+  today: LocalDate;
+}
+
+/** An invalid acknowledgement has no effect, and the next commit removes it. */
+export function isAcknowledgementValid(
+  {key, acknowledgedAt}: Acknowledgement,
+  {
+    activeWarningKeys,
+    journalMonths,
+    highScrapPct,
+    today,
+  }: AcknowledgementContext,
+): boolean {
+  const {type, id} = parseSignalKey(key);
+  switch (type) {
+    case 'longDowntime':
+      // It lasts as long as its order; deleting the order removes it.
+      return true;
+    case 'pace':
+      return id >= getMonth(today);
+    case 'highScrap':
+      // The rate can clear and return while the app is closed, with no commit to notice it.
+      return (
+        activeWarningKeys.has(key) &&
+        isScrapHighThroughout(
+          journalMonths,
+          id,
+          {startDate: toLocalDate(acknowledgedAt), endDate: today},
+          highScrapPct,
+        )
+      );
+    default:
+      return activeWarningKeys.has(key);
+  }
+}
