@@ -1,0 +1,64 @@
+import {getMonth} from '../../domain/dates';
+import {
+  applyEntryChanges,
+  createJournalEntry,
+} from '../../domain/journal/entryRules';
+import type {EntryFields} from '../../domain/journal/entryRules';
+import type {JournalEntry} from '../../domain/records';
+import {assertUnusedId, requireRecord} from '../../domain/validation';
+import {commitChange} from '../commit';
+import {selectTool, selectToolsById} from '../tools/selectors';
+import type {Command, RootState} from '../types';
+import {selectJournal, selectJournalEntry} from './selectors';
+import {entryDeleted, entrySaved} from './slice';
+
+/** A repeated command has the same date, so only that month is searched. */
+function assertNotInJournal(state: RootState, entry: JournalEntry): void {
+  assertUnusedId(
+    selectJournal(state)[getMonth(entry.date)]?.find(({id}) => id === entry.id),
+  );
+}
+
+function requireEntry(state: RootState, id: string): JournalEntry {
+  return requireRecord(selectJournalEntry(state, id), 'entry');
+}
+
+export function addJournalEntry(id: string, input: EntryFields): Command {
+  return commitChange((state, clock) => {
+    const entry = createJournalEntry(id, input, selectToolsById(state), clock);
+    assertNotInJournal(state, entry);
+    return [entrySaved(entry)];
+  });
+}
+
+export function updateJournalEntry(
+  id: string,
+  changes: Partial<EntryFields>,
+): Command {
+  return commitChange((state, clock) => {
+    const savedEntry = requireEntry(state, id);
+    const entry = applyEntryChanges(
+      savedEntry,
+      changes,
+      selectToolsById(state),
+      clock.today,
+    );
+    const isSameMonth = getMonth(entry.date) === getMonth(savedEntry.date);
+    return isSameMonth
+      ? [entrySaved(entry)]
+      : [entryDeleted(savedEntry), entrySaved(entry)];
+  });
+}
+
+export function deleteJournalEntry(id: string): Command {
+  return commitChange(state => [entryDeleted(requireEntry(state, id))]);
+}
+
+/** Undoes a deletion. `entry` returns as it was, with its `createdAt`. */
+export function restoreJournalEntry(entry: JournalEntry): Command {
+  return commitChange(state => {
+    requireRecord(selectTool(state, entry.toolId), 'tool');
+    assertNotInJournal(state, entry);
+    return [entrySaved(entry)];
+  });
+}
