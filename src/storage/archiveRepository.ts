@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import {createMigrate, createPersistoid, getStoredState} from 'redux-persist';
 import type {PersistConfig, PersistedState} from 'redux-persist';
 import {z} from 'zod';
@@ -24,10 +25,10 @@ const MANIFEST_KEY = 'manifest';
 
 // Rows are validated when they are written. Doing so again would add seconds to a launch.
 const flatTableSchema = z.custom<never[]>(Array.isArray);
-// A monthly table without rows has no partition in the manifest.
-const monthlyTableSchema = z.record(z.string(), flatTableSchema).default({});
+const monthlyTableSchema = z.record(z.string(), flatTableSchema);
 
-const archiveSchema: z.ZodType<Archive> = z.object({
+// Strict, because the next save would delete the chunks of a table that was ignored here.
+const archiveSchema: z.ZodType<Archive> = z.strictObject({
   tools: flatTableSchema,
   journal: monthlyTableSchema,
   orders: monthlyTableSchema,
@@ -38,22 +39,8 @@ const archiveSchema: z.ZodType<Archive> = z.object({
   settings: settingsSchema,
 });
 
-async function migrateState(
-  state: object,
-  {version, migrations}: ArchiveFormat,
-): Promise<unknown> {
-  try {
-    return await createMigrate(migrations)(state as PersistedState, version);
-  } catch (error) {
-    throw new ArchiveLoadError(
-      'migrationFailed',
-      `Migration to version ${version} failed: ${String(error)}`,
-    );
-  }
-}
-
-function parseArchive(state: unknown): Archive {
-  const result = archiveSchema.safeParse(state);
+function parseArchive(state: PersistedState): Archive {
+  const result = archiveSchema.safeParse(omit(state, '_persist'));
   if (!result.success) {
     throw new ArchiveLoadError(
       'damaged',
@@ -61,6 +48,21 @@ function parseArchive(state: unknown): Archive {
     );
   }
   return result.data;
+}
+
+/** A malformed result is the migration's fault. Reporting it as damage would offer to erase intact records. */
+async function migrateArchive(
+  state: PersistedState,
+  {version, migrations}: ArchiveFormat,
+): Promise<Archive> {
+  try {
+    return parseArchive(await createMigrate(migrations)(state, version));
+  } catch (error) {
+    throw new ArchiveLoadError(
+      'migrationFailed',
+      `Migration to version ${version} failed: ${String(error)}`,
+    );
+  }
 }
 
 export function createArchiveRepository(
@@ -83,10 +85,15 @@ export function createArchiveRepository(
 
   return {
     async load() {
-      const state = await getStoredState(config);
-      return state
-        ? parseArchive(await migrateState(state, format))
-        : EMPTY_ARCHIVE;
+      const storedState = (await getStoredState(config)) as PersistedState;
+      if (!storedState) {
+        return EMPTY_ARCHIVE;
+      }
+      // A monthly table without rows has no partition in the manifest.
+      const state = {journal: {}, orders: {}, purchases: {}, ...storedState};
+      return state._persist.version < format.version
+        ? migrateArchive(state, format)
+        : parseArchive(state);
     },
 
     async save(archive) {

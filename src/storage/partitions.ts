@@ -63,6 +63,19 @@ export function splitArchive(archive: Archive, saved: Partitions): Partitions {
   return partitions;
 }
 
+export function pickUnchangedPartitions(
+  next: Partitions,
+  saved: Partitions,
+): Partitions {
+  const unchanged = new Map<string, Partition>();
+  next.forEach((partition, key) => {
+    if (partition === saved.get(key)) {
+      unchanged.set(key, partition);
+    }
+  });
+  return unchanged;
+}
+
 function areRowsIdentical(left: Rows, right: Rows | undefined): boolean {
   return (
     left.length === right?.length &&
