@@ -20,7 +20,11 @@ function removeUnit(text: string, unit: string): string {
   // A currency symbol is free text, so it can look like part of the number.
   const isRemovable = !DIGITS_AND_SEPARATORS.test(unit) && !/[-−]/.test(unit);
   if (isRemovable && lowerCaseText.startsWith(lowerCaseUnit)) {
-    return lowerCaseText.slice(lowerCaseUnit.length);
+    const remainder = lowerCaseText.slice(lowerCaseUnit.length);
+    // A point directly after letters ends an abbreviation: "Fr.80" is 80, not 0.80.
+    return /[a-z]$/.test(lowerCaseUnit)
+      ? remainder.replace(/^\./, '')
+      : remainder;
   }
   if (isRemovable && lowerCaseText.endsWith(lowerCaseUnit)) {
     return lowerCaseText.slice(0, -lowerCaseUnit.length);

@@ -35,7 +35,7 @@ export function formatDecimal(value: number): string {
 /** 123450 → "1,234.50". */
 export function formatAmount(cents: number): string {
   const fraction = Math.abs(cents) % 100;
-  const units = (Math.abs(cents) - fraction) / 100;
+  const units = Math.round((Math.abs(cents) - fraction) / 100);
   return `${getSign(cents)}${formatInteger(units)}.${String(fraction).padStart(2, '0')}`;
 }
 
