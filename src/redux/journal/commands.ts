@@ -2,10 +2,15 @@ import {getMonth} from '../../domain/dates';
 import {
   applyEntryChanges,
   createJournalEntry,
+  entryFieldsSchema,
 } from '../../domain/journal/entryRules';
 import type {EntryFields} from '../../domain/journal/entryRules';
 import type {JournalEntry} from '../../domain/records';
-import {assertUnusedId, requireRecord} from '../../domain/validation';
+import {
+  assertUnusedId,
+  parseFields,
+  requireRecord,
+} from '../../domain/validation';
 import {commitChange} from '../commit';
 import {selectTool, selectToolsById} from '../tools/selectors';
 import type {Command, RootState} from '../types';
@@ -57,8 +62,9 @@ export function deleteJournalEntry(id: string): Command {
 /** Undoes a deletion. `entry` returns as it was, with its `createdAt`. */
 export function restoreJournalEntry(entry: JournalEntry): Command {
   return commitChange(state => {
-    requireRecord(selectTool(state, entry.toolId), 'tool');
+    const fields = parseFields(entryFieldsSchema, entry);
+    requireRecord(selectTool(state, fields.toolId), 'tool');
     assertNotInJournal(state, entry);
-    return [entrySaved(entry)];
+    return [entrySaved({id: entry.id, ...fields, createdAt: entry.createdAt})];
   });
 }
