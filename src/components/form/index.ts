@@ -1,0 +1,18 @@
+export * from './ChoiceButtons';
+export * from './ChoiceField';
+export * from './DateField';
+export * from './datePicker';
+export * from './DatePickerSheet';
+export {Field} from './Field';
+export type {FieldProps} from './fieldProps';
+export * from './FieldRow';
+export * from './FormScreen';
+export * from './FormSheet';
+export * from './FrameButton';
+export * from './NumberField';
+export * from './numberFormats';
+export * from './numberTextSchema';
+export * from './SelectButton';
+export * from './StepperField';
+export * from './TextField';
+export type {FormScroll} from './useFormScroll';
