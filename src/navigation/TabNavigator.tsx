@@ -1,0 +1,36 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement, ReactNode} from 'react';
+import {JournalScreen} from '../screens/journal/JournalScreen';
+import {ToolsScreen} from '../screens/tools/ToolsScreen';
+import {TabBar} from './TabBar';
+import {TabStoreProvider} from './TabStoreProvider';
+import type {TabParamList} from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+function renderTabLayout({
+  route,
+  children,
+}: {
+  route: {key: string};
+  children: ReactNode;
+}): ReactElement {
+  return <TabStoreProvider routeKey={route.key}>{children}</TabStoreProvider>;
+}
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderTabLayout}
+      screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Tools" component={ToolsScreen} />
+      <Tab.Screen name="Journal" component={JournalScreen} />
+    </Tab.Navigator>
+  );
+}
