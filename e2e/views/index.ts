@@ -1,0 +1,5 @@
+import {journalViews} from './journalViews';
+import {startupViews} from './startupViews';
+import {toolViews} from './toolViews';
+
+export const allViews = [...startupViews, ...toolViews, ...journalViews];
