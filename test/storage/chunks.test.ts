@@ -173,3 +173,14 @@ describe('an archive with 1,001 entries in January and one in December', () => {
     );
   });
 });
+
+test('writes unchanged rows again after an erase', async () => {
+  const {storage} = await createTestStore([addTestTool('T1')]);
+  const repository = createArchiveRepository(storage);
+  const archive = await repository.load();
+  await repository.erase();
+
+  await repository.save(archive);
+
+  expect(await loadArchive(storage.values)).toEqual(archive);
+});
