@@ -48,10 +48,13 @@ export function getDayOfMonth(date: LocalDate): number {
 }
 
 // Calendar arithmetic uses moment's UTC mode, in which every day has 24 hours.
+// What runs per tool is memoised, because parsing a date costs more than a tool's figures.
 
-export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
-}
+export const addDays = memoize(
+  (date: LocalDate, dayCount: number): LocalDate =>
+    moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT),
+  (date, dayCount) => `${date}:${dayCount}`,
+);
 
 export function addMonths(month: Month, monthCount: number): Month {
   return moment.utc(month).add(monthCount, 'months').format(MONTH_FORMAT);
@@ -61,7 +64,6 @@ export function countDaysInMonth(month: Month): number {
   return moment.utc(month).daysInMonth();
 }
 
-// Memoised, because parsing a date costs more than the calculations that need it.
 const getEpochDay = memoize((date: LocalDate): number =>
   moment.utc(date).diff(0, 'days'),
 );

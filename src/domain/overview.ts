@@ -1,9 +1,10 @@
-import {getTrailingRange, listDates} from './dates';
+import {getTrailingRange} from './dates';
 import type {LocalDate} from './dates';
-import type {StrikeTotal} from './journal/journalSummary';
-import {sumOutputBy, ZERO_OUTPUT} from './journal/output';
+import {listEntriesInRange, sumStrikes} from './journal/journalSummary';
+import type {JournalMonth, StrikeTotal} from './journal/journalSummary';
+import {sumDailyOutput} from './journal/output';
 import {WEEK_DAY_COUNT} from './journal/scrap';
-import type {JournalEntry, Order} from './records';
+import type {Order} from './records';
 import {calculateAverageHealthScore} from './tools/health';
 import type {ToolFigures} from './tools/toolFigures';
 
@@ -27,25 +28,26 @@ export interface Overview {
   inProgressOrderCount: number;
 }
 
-/** `activeToolFigures` is sorted by urgency, and `weekEntries` covers the last 7 days. */
+/** `activeToolFigures` is sorted by urgency. */
 export function calculateOverview(
   activeToolFigures: readonly ToolFigures[],
-  weekEntries: readonly JournalEntry[],
+  journalMonths: readonly JournalMonth[],
   openOrders: readonly Order[],
   today: LocalDate,
 ): Overview {
-  const outputByDate = sumOutputBy(weekEntries, 'date');
-  const {strikes, entryCount} = outputByDate.get(today) ?? ZERO_OUTPUT;
+  const week = getTrailingRange(today, WEEK_DAY_COUNT);
+  const weekEntries = listEntriesInRange(journalMonths, week);
   return {
     activeToolCount: activeToolFigures.length,
     averageHealthScore: calculateAverageHealthScore(
       activeToolFigures.map(figures => figures.health.score),
     ),
     closestTools: activeToolFigures.slice(0, CLOSEST_TOOL_COUNT),
-    todayTotal: {strikes, entryCount},
-    dailyStrikes: listDates(getTrailingRange(today, WEEK_DAY_COUNT)).map(
-      date => ({date, strikes: outputByDate.get(date)?.strikes ?? 0}),
-    ),
+    todayTotal: sumStrikes(weekEntries.filter(entry => entry.date === today)),
+    dailyStrikes: sumDailyOutput(weekEntries, week).map(({date, output}) => ({
+      date,
+      strikes: output.strikes,
+    })),
     openOrderCount: openOrders.length,
     inProgressOrderCount: openOrders.filter(
       order => order.state === 'inProgress',

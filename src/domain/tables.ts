@@ -33,22 +33,28 @@ export function getReferencedRow<Row>(
   return row;
 }
 
+/** Immer skips a frozen array. Otherwise it would visit every row of a reducer's result. */
+export function freezeRows<Row>(rows: Row[]): Row[] {
+  Object.freeze(rows);
+  return rows;
+}
+
 /** Replaces the row with the same id, or appends `row`. */
 export function upsertRow<Row extends Identified>(
   rows: readonly Row[],
   row: Row,
 ): Row[] {
   const index = rows.findIndex(candidate => candidate.id === row.id);
-  const nextRows = rows.slice();
+  const nextRows = [...rows];
   nextRows[index === -1 ? rows.length : index] = row;
-  return nextRows;
+  return freezeRows(nextRows);
 }
 
 export function removeRow<Row extends Identified>(
   rows: readonly Row[],
   id: string,
 ): Row[] {
-  return rows.filter(row => row.id !== id);
+  return freezeRows(rows.filter(row => row.id !== id));
 }
 
 export function upsertMonthlyRow<Row extends Identified>(
@@ -95,4 +101,16 @@ export function findMonthlyRow<Row extends Identified>(
 
 export function countMonthlyRows(table: MonthlyTable<unknown>): number {
   return sumBy(Object.values(table), rows => rows.length);
+}
+
+/** Compares by reference, row by row. */
+export function areRowsIdentical(
+  left: readonly unknown[],
+  right: readonly unknown[] | undefined,
+): boolean {
+  return (
+    left === right ||
+    (left.length === right?.length &&
+      left.every((row, index) => row === right[index]))
+  );
 }

@@ -3,6 +3,7 @@ import mapKeys from 'lodash/mapKeys';
 import set from 'lodash/set';
 import type {Storage} from 'redux-persist';
 import type {Archive} from '../domain/archive';
+import {freezeRows} from '../domain/tables';
 import type {KeyValueStorage} from './keyValueStorage';
 import {ArchiveLoadError, parseStoredJson} from './loadError';
 import {parseManifest} from './manifest';
@@ -66,8 +67,7 @@ async function readPartition(
       ),
     ),
   );
-  // Immer skips a frozen array. Otherwise the first save would traverse every row.
-  const rows = Object.freeze(([] as unknown[]).concat(...chunks));
+  const rows = freezeRows(([] as unknown[]).concat(...chunks));
   return [key, {rows, chunks}];
 }
 

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import type {Archive} from '../domain/archive';
+import {areRowsIdentical} from '../domain/tables';
 
 export type Rows = readonly unknown[];
 type TableName = Exclude<keyof Archive, 'settings'>;
@@ -74,13 +75,6 @@ export function pickUnchangedPartitions(
     }
   });
   return unchanged;
-}
-
-function areRowsIdentical(left: Rows, right: Rows | undefined): boolean {
-  return (
-    left.length === right?.length &&
-    left.every((row, index) => row === right[index])
-  );
 }
 
 /** Returns the JSON of each chunk of `next` that differs from `saved`, by chunk key. */

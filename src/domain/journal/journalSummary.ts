@@ -9,7 +9,8 @@ export interface StrikeTotal {
   entryCount: number;
 }
 
-interface ToolMonth extends StrikeTotal {
+export interface ToolMonth extends StrikeTotal {
+  month: Month;
   entries: JournalEntry[];
 }
 
@@ -20,8 +21,6 @@ export interface JournalMonth {
   strikes: number;
   byToolId: ReadonlyMap<string, ToolMonth>;
 }
-
-export type StrikeTotalsByToolId = ReadonlyMap<string, StrikeTotal>;
 
 export const ZERO_STRIKE_TOTAL: StrikeTotal = {strikes: 0, entryCount: 0};
 
@@ -57,6 +56,7 @@ export function summarizeJournalMonth(
       toolMonth.entries.push(entry);
     } else {
       byToolId.set(entry.toolId, {
+        month,
         strikes: entry.strikes,
         entryCount: 1,
         entries: [entry],
@@ -64,20 +64,6 @@ export function summarizeJournalMonth(
     }
   });
   return {month, entries, strikes, byToolId};
-}
-
-export function addJournalMonth(
-  totals: StrikeTotalsByToolId,
-  journalMonth: JournalMonth,
-): StrikeTotalsByToolId {
-  const nextTotals = new Map(totals);
-  journalMonth.byToolId.forEach((toolMonth, toolId) => {
-    nextTotals.set(
-      toolId,
-      addStrikeTotals(totals.get(toolId) ?? ZERO_STRIKE_TOTAL, toolMonth),
-    );
-  });
-  return nextTotals;
 }
 
 /** Returns the month's entries, only those of `toolId` if it is given. */
@@ -90,20 +76,16 @@ export function getMonthEntries(
     : (journalMonth.byToolId.get(toolId)?.entries ?? []);
 }
 
-/** Returns the entries dated within `range`, only those of `toolId` if it is given. */
 export function listEntriesInRange(
   months: readonly JournalMonth[],
   range: DateRange,
-  toolId?: string,
 ): JournalEntry[] {
   const startMonth = getMonth(range.startDate);
   const endMonth = getMonth(range.endDate);
   return months
     .filter(({month}) => month >= startMonth && month <= endMonth)
-    .flatMap(journalMonth =>
-      getMonthEntries(journalMonth, toolId).filter(entry =>
-        isInRange(entry.date, range),
-      ),
+    .flatMap(({entries}) =>
+      entries.filter(entry => isInRange(entry.date, range)),
     );
 }
 

@@ -1,4 +1,6 @@
-import type {LocalDate} from '../dates';
+import groupBy from 'lodash/groupBy';
+import {listDates} from '../dates';
+import type {DateRange, LocalDate} from '../dates';
 import type {JournalEntry} from '../records';
 import type {StrikeTotal} from './journalSummary';
 import type {PartCounts} from './scrap';
@@ -9,32 +11,33 @@ export interface Output extends StrikeTotal, PartCounts {
   firstDate: LocalDate | null;
 }
 
-export const ZERO_OUTPUT: Output = {
-  strikes: 0,
-  entryCount: 0,
-  goodParts: 0,
-  scrap: 0,
-  firstDate: null,
-};
+export function sumOutput(entries: readonly JournalEntry[]): Output {
+  const output: Output = {
+    strikes: 0,
+    entryCount: entries.length,
+    goodParts: 0,
+    scrap: 0,
+    firstDate: null,
+  };
+  for (const {date, strikes, goodParts, scrap} of entries) {
+    output.strikes += strikes;
+    output.goodParts += goodParts;
+    output.scrap += scrap;
+    if (output.firstDate === null || date < output.firstDate) {
+      output.firstDate = date;
+    }
+  }
+  return output;
+}
 
-/** Groups `entries` by the value of `field` and sums each group. */
-export function sumOutputBy(
+/** Returns one sum for each date of `range`, oldest first. */
+export function sumDailyOutput(
   entries: readonly JournalEntry[],
-  field: 'toolId' | 'date',
-): ReadonlyMap<string, Output> {
-  const outputs = new Map<string, Output>();
-  entries.forEach(entry => {
-    const output = outputs.get(entry[field]) ?? ZERO_OUTPUT;
-    outputs.set(entry[field], {
-      strikes: output.strikes + entry.strikes,
-      entryCount: output.entryCount + 1,
-      goodParts: output.goodParts + entry.goodParts,
-      scrap: output.scrap + entry.scrap,
-      firstDate:
-        output.firstDate !== null && output.firstDate < entry.date
-          ? output.firstDate
-          : entry.date,
-    });
-  });
-  return outputs;
+  range: DateRange,
+): {date: LocalDate; output: Output}[] {
+  const entriesByDate = groupBy(entries, entry => entry.date);
+  return listDates(range).map(date => ({
+    date,
+    output: sumOutput(entriesByDate[date] ?? []),
+  }));
 }

@@ -4,11 +4,11 @@ import {
   exceedsPercentage,
   multiplyExactly,
 } from '../arithmetic';
-import {getTrailingRange, listDates} from '../dates';
+import {getTrailingRange} from '../dates';
 import type {DateRange} from '../dates';
-import {listEntriesInRange} from './journalSummary';
-import type {JournalMonth} from './journalSummary';
-import {sumOutputBy, ZERO_OUTPUT} from './output';
+import {sumDailyOutput} from './output';
+import {listToolEntriesInRange} from './toolJournal';
+import type {ToolJournal} from './toolJournal';
 
 /** The window of the high scrap warning and of the Overview chart. */
 export const WEEK_DAY_COUNT = 7;
@@ -41,8 +41,7 @@ export function isScrapHigh(
 
 /** Tests whether the tool's 7-day scrap rate is above `highScrapPct` on every date of `range`. */
 export function isScrapHighThroughout(
-  months: readonly JournalMonth[],
-  toolId: string,
+  journal: ToolJournal | undefined,
   range: DateRange,
   highScrapPct: number,
 ): boolean {
@@ -50,12 +49,9 @@ export function isScrapHighThroughout(
     startDate: getTrailingRange(range.startDate, WEEK_DAY_COUNT).startDate,
     endDate: range.endDate,
   };
-  const outputByDate = sumOutputBy(
-    listEntriesInRange(months, entryRange, toolId),
-    'date',
-  );
-  const dailyOutputs = listDates(entryRange).map(
-    date => outputByDate.get(date) ?? ZERO_OUTPUT,
+  const dailyOutputs = sumDailyOutput(
+    listToolEntriesInRange(journal, entryRange),
+    entryRange,
   );
 
   for (
@@ -65,8 +61,8 @@ export function isScrapHighThroughout(
   ) {
     const week = dailyOutputs.slice(endIndex - WEEK_DAY_COUNT, endIndex);
     const counts = {
-      goodParts: sumBy(week, output => output.goodParts),
-      scrap: sumBy(week, output => output.scrap),
+      goodParts: sumBy(week, ({output}) => output.goodParts),
+      scrap: sumBy(week, ({output}) => output.scrap),
     };
     if (!isScrapHigh(counts, highScrapPct)) {
       return false;

@@ -1,13 +1,13 @@
 import {getMonth, toLocalDate} from '../dates';
 import type {LocalDate} from '../dates';
-import type {JournalMonth} from '../journal/journalSummary';
 import {isScrapHighThroughout} from '../journal/scrap';
+import type {ToolJournalsByToolId} from '../journal/toolJournal';
 import type {Acknowledgement} from '../records';
 import {parseSignalKey} from './signals';
 
 export interface AcknowledgementContext {
   activeWarningKeys: ReadonlySet<string>;
-  journalMonths: readonly JournalMonth[];
+  toolJournals: ToolJournalsByToolId;
   highScrapPct: number;
   today: LocalDate;
 }
@@ -17,7 +17,7 @@ export function isAcknowledgementValid(
   {key, acknowledgedAt}: Acknowledgement,
   {
     activeWarningKeys,
-    journalMonths,
+    toolJournals,
     highScrapPct,
     today,
   }: AcknowledgementContext,
@@ -34,8 +34,7 @@ export function isAcknowledgementValid(
       return (
         activeWarningKeys.has(key) &&
         isScrapHighThroughout(
-          journalMonths,
-          id,
+          toolJournals.get(id),
           {startDate: toLocalDate(acknowledgedAt), endDate: today},
           highScrapPct,
         )

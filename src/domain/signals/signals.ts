@@ -1,7 +1,6 @@
 import type {BudgetPace} from '../costs/budget';
 import type {MonthlyCosts} from '../costs/monthlyCosts';
 import type {Month} from '../dates';
-import type {Output} from '../journal/output';
 import {isScrapHigh} from '../journal/scrap';
 import type {PartCounts} from '../journal/scrap';
 import {compareByStock, getStockStatus} from '../parts/stock';
@@ -119,22 +118,17 @@ export function listBudgetSignals<Type extends 'budgetBurst' | 'pace'>(
 }
 
 export function listHighScrapWarnings(
-  tools: readonly Tool[],
-  weekOutputByToolId: ReadonlyMap<string, Output>,
+  activeToolFigures: readonly ToolFigures[],
   highScrapPct: number,
 ): HighScrapWarning[] {
-  const warnings: HighScrapWarning[] = [];
-  for (const tool of tools.filter(isActiveTool)) {
-    const counts = weekOutputByToolId.get(tool.id);
-    if (counts && isScrapHigh(counts, highScrapPct)) {
-      warnings.push({
-        type: 'highScrap',
-        key: createSignalKey('highScrap', tool.id),
-        tool,
-        counts,
-      });
-    }
-  }
+  const warnings = activeToolFigures
+    .filter(({weekOutput}) => isScrapHigh(weekOutput, highScrapPct))
+    .map(({tool, weekOutput}): HighScrapWarning => ({
+      type: 'highScrap',
+      key: createSignalKey('highScrap', tool.id),
+      tool,
+      counts: weekOutput,
+    }));
   const getRate = ({counts}: HighScrapWarning): number =>
     counts.scrap / (counts.goodParts + counts.scrap);
   return warnings.sort(

@@ -4,7 +4,9 @@ import {
   sumStrikes,
   ZERO_STRIKE_TOTAL,
 } from '../journal/journalSummary';
-import type {JournalMonth, StrikeTotal} from '../journal/journalSummary';
+import type {StrikeTotal} from '../journal/journalSummary';
+import {listToolMonthsSince} from '../journal/toolJournal';
+import type {ToolJournal} from '../journal/toolJournal';
 import type {DoneOrder, JournalEntry, Tool} from '../records';
 
 export interface ToolCounters {
@@ -58,40 +60,31 @@ export function getSinceServiceBase(
 
 /** Scans rows only in the month of `service`; later months count whole. */
 function sumStrikesSinceService(
-  months: readonly JournalMonth[],
+  journal: ToolJournal | undefined,
   service: DoneOrder,
 ): StrikeTotal {
   const serviceMonth = getMonth(service.completionDate);
-  let total = ZERO_STRIKE_TOTAL;
-  for (const {month, byToolId} of months) {
-    if (month < serviceMonth) {
-      break;
-    }
-    const toolMonth = byToolId.get(service.toolId);
-    if (toolMonth) {
-      const monthTotal =
-        month > serviceMonth
-          ? toolMonth
-          : sumStrikes(
-              toolMonth.entries.filter(entry =>
-                isCountedSinceService(entry, service),
-              ),
-            );
-      total = addStrikeTotals(total, monthTotal);
-    }
-  }
-  return total;
+  return listToolMonthsSince(journal, serviceMonth)
+    .map(toolMonth =>
+      toolMonth.month > serviceMonth
+        ? toolMonth
+        : sumStrikes(
+            toolMonth.entries.filter(entry =>
+              isCountedSinceService(entry, service),
+            ),
+          ),
+    )
+    .reduce(addStrikeTotals, ZERO_STRIKE_TOTAL);
 }
 
-/** `journalTotal` covers all of the tool's entries, and `months` is newest first. */
 export function calculateCounters(
   tool: Tool,
-  journalTotal: StrikeTotal,
-  months: readonly JournalMonth[],
+  journal: ToolJournal | undefined,
   lastService: DoneOrder | null,
 ): ToolCounters {
+  const journalTotal = journal ?? ZERO_STRIKE_TOTAL;
   const countedTotal = lastService
-    ? sumStrikesSinceService(months, lastService)
+    ? sumStrikesSinceService(journal, lastService)
     : journalTotal;
   return {
     lifetimeStrikes: tool.baseLifetimeStrikes + journalTotal.strikes,

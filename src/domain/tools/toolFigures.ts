@@ -4,19 +4,31 @@ import {
   divideRoundingUp,
   multiplyExactly,
 } from '../arithmetic';
-import {countDaysBetween} from '../dates';
+import {countDaysBetween, getTrailingRange} from '../dates';
 import type {LocalDate} from '../dates';
+import {sumOutput} from '../journal/output';
 import type {Output} from '../journal/output';
-import {calculateScrapPct} from '../journal/scrap';
+import {calculateScrapPct, WEEK_DAY_COUNT} from '../journal/scrap';
+import {listToolEntriesInRange} from '../journal/toolJournal';
+import type {ToolJournal} from '../journal/toolJournal';
 import type {OrderTotal} from '../orders/orderSummary';
 import type {Tool} from '../records';
-import {getServiceStatus} from './counters';
+import {calculateCounters, getServiceStatus} from './counters';
 import type {ServiceStatus, ToolCounters} from './counters';
 import {calculateHealth} from './health';
 import type {Health} from './health';
 
 /** The window of the health score's scrap rate and of the due estimate. */
-export const RECENT_DAY_COUNT = 30;
+const RECENT_DAY_COUNT = 30;
+
+/** All that a tool's figures depend on. */
+export interface ToolFigureInputs {
+  tool: Tool;
+  /** Undefined for a tool without entries. */
+  journal: ToolJournal | undefined;
+  orderTotal: OrderTotal;
+  today: LocalDate;
+}
 
 /** A tool with everything that is derived from its records. */
 export interface ToolFigures extends ToolCounters {
@@ -28,6 +40,8 @@ export interface ToolFigures extends ToolCounters {
   daysToService: number | null;
   health: Health;
   recentScrapPct: number;
+  /** The last 7 days. */
+  weekOutput: Output;
   orderCount: number;
   costToDateCents: number;
 }
@@ -52,13 +66,18 @@ function estimateDaysToService(
   );
 }
 
-export function calculateToolFigures(
-  tool: Tool,
-  counters: ToolCounters,
-  recentOutput: Output,
-  orderTotal: OrderTotal,
-  today: LocalDate,
-): ToolFigures {
+export function calculateToolFigures({
+  tool,
+  journal,
+  orderTotal,
+  today,
+}: ToolFigureInputs): ToolFigures {
+  const sumLastDays = (dayCount: number): Output =>
+    sumOutput(
+      listToolEntriesInRange(journal, getTrailingRange(today, dayCount)),
+    );
+  const recentOutput = sumLastDays(RECENT_DAY_COUNT);
+  const counters = calculateCounters(tool, journal, orderTotal.lastService);
   const {sinceServiceStrikes} = counters;
   const remainingStrikes = tool.serviceInterval - sinceServiceStrikes;
   return {
@@ -78,6 +97,7 @@ export function calculateToolFigures(
     ),
     health: calculateHealth(tool, sinceServiceStrikes, recentOutput),
     recentScrapPct: calculateScrapPct(recentOutput),
+    weekOutput: sumLastDays(WEEK_DAY_COUNT),
     orderCount: orderTotal.orderCount,
     costToDateCents: orderTotal.costCents,
   };

@@ -1,11 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {calculateOverview} from '../../domain/overview';
 import {selectToday} from '../clock/selectors';
-import {selectWeekEntries} from '../journal/selectors';
+import {selectJournalMonths} from '../journal/selectors';
 import {selectOpenOrders} from '../orders/selectors';
 import {selectActiveToolFigures} from '../tools/figureSelectors';
 
 export const selectOverview = createSelector(
-  [selectActiveToolFigures, selectWeekEntries, selectOpenOrders, selectToday],
+  [selectActiveToolFigures, selectJournalMonths, selectOpenOrders, selectToday],
   calculateOverview,
 );

@@ -14,15 +14,12 @@ import type {PersistentSignal, Warning} from '../../domain/signals/signals';
 import type {Acknowledgement} from '../../domain/records';
 import {selectToday} from '../clock/selectors';
 import {selectCurrentMonthCosts} from '../costs/selectors';
-import {
-  selectJournalMonths,
-  selectWeekOutputByToolId,
-} from '../journal/selectors';
+import {selectToolJournals} from '../journal/selectors';
 import {selectOrderMonths} from '../orders/selectors';
 import {selectParts} from '../parts/selectors';
 import {selectSettings} from '../settings/selectors';
 import {selectActiveToolFigures} from '../tools/figureSelectors';
-import {selectTools, selectToolsById} from '../tools/selectors';
+import {selectToolsById} from '../tools/selectors';
 import type {RootState} from '../types';
 
 /** Each list runs by type, and within a type worst first. */
@@ -44,9 +41,9 @@ const selectStockSignals = createSelector([selectParts], parts => ({
 }));
 
 const selectHighScrapWarnings = createSelector(
-  [selectTools, selectWeekOutputByToolId, selectSettings],
-  (tools, weekOutputs, {highScrapPct}) =>
-    listHighScrapWarnings(tools, weekOutputs, highScrapPct),
+  [selectActiveToolFigures, selectSettings],
+  (toolFigures, {highScrapPct}) =>
+    listHighScrapWarnings(toolFigures, highScrapPct),
 );
 
 const selectLongDowntimeWarnings = createSelector(
@@ -101,18 +98,18 @@ export const selectInvalidAcknowledgementKeys = createSelector(
   [
     selectAcknowledgements,
     selectActiveWarningKeys,
-    selectJournalMonths,
+    selectToolJournals,
     selectSettings,
     selectToday,
   ],
   (
     acknowledgements,
     activeWarningKeys,
-    journalMonths,
+    toolJournals,
     {highScrapPct},
     today,
   ) => {
-    const context = {activeWarningKeys, journalMonths, highScrapPct, today};
+    const context = {activeWarningKeys, toolJournals, highScrapPct, today};
     return acknowledgements
       .filter(
         acknowledgement => !isAcknowledgementValid(acknowledgement, context),

@@ -1,62 +1,51 @@
 import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {ZERO_STRIKE_TOTAL} from '../../domain/journal/journalSummary';
-import {ZERO_OUTPUT} from '../../domain/journal/output';
+import {areToolJournalsEqual} from '../../domain/journal/toolJournal';
 import {ZERO_ORDER_TOTAL} from '../../domain/orders/orderSummary';
 import type {Tool} from '../../domain/records';
-import {calculateCounters} from '../../domain/tools/counters';
 import {calculateServiceHistory} from '../../domain/tools/serviceHistory';
 import {
   calculateToolFigures,
   compareByUrgency,
 } from '../../domain/tools/toolFigures';
-import type {ToolFigures} from '../../domain/tools/toolFigures';
+import type {
+  ToolFigureInputs,
+  ToolFigures,
+} from '../../domain/tools/toolFigures';
 import {isActiveTool} from '../../domain/tools/toolRules';
 import {selectToday} from '../clock/selectors';
-import {
-  selectJournalMonths,
-  selectRecentOutputByToolId,
-  selectStrikeTotalsByToolId,
-  selectToolEntries,
-} from '../journal/selectors';
+import {selectToolEntries, selectToolJournals} from '../journal/selectors';
 import {selectOrderTotalsByToolId, selectToolOrders} from '../orders/selectors';
 import type {RootState} from '../types';
 import {selectTools} from './selectors';
 
-// One cache per tool: figures keep their reference, and rows skip rendering,
-// unless that tool's own totals have changed.
+function areInputsEqual(
+  left: ToolFigureInputs,
+  right: ToolFigureInputs,
+): boolean {
+  return (
+    left.today === right.today &&
+    shallowEqual(left.orderTotal, right.orderTotal) &&
+    areToolJournalsEqual(left.journal, right.journal)
+  );
+}
+
+// One cache per tool record: a save recalculates, and re-renders, only the tools whose records it changed.
 const getFiguresCalculator = weakMapMemoize((_tool: Tool) =>
-  lruMemoize(calculateToolFigures, shallowEqual),
+  lruMemoize(calculateToolFigures, areInputsEqual),
 );
 
 export const selectAllToolFigures = createSelector(
-  [
-    selectTools,
-    selectJournalMonths,
-    selectStrikeTotalsByToolId,
-    selectRecentOutputByToolId,
-    selectOrderTotalsByToolId,
-    selectToday,
-  ],
-  (tools, journalMonths, strikeTotals, recentOutputs, orderTotals, today) =>
-    tools.map((tool): ToolFigures => {
-      const strikeTotal = strikeTotals.get(tool.id) ?? ZERO_STRIKE_TOTAL;
-      const recentOutput = recentOutputs.get(tool.id) ?? ZERO_OUTPUT;
-      const orderTotal = orderTotals.get(tool.id) ?? ZERO_ORDER_TOTAL;
-      const counters = calculateCounters(
+  [selectTools, selectToolJournals, selectOrderTotalsByToolId, selectToday],
+  (tools, journals, orderTotals, today): ToolFigures[] =>
+    tools.map(tool =>
+      getFiguresCalculator(tool)({
         tool,
-        strikeTotal,
-        journalMonths,
-        orderTotal.lastService,
-      );
-      return getFiguresCalculator(tool)(
-        tool,
-        counters,
-        recentOutput,
-        orderTotal,
+        journal: journals.get(tool.id),
+        orderTotal: orderTotals.get(tool.id) ?? ZERO_ORDER_TOTAL,
         today,
-      );
-    }),
+      }),
+    ),
 );
 
 /** Sorted by urgency. */
