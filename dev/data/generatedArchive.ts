@@ -5,7 +5,12 @@ import moment from 'moment';
 import {EMPTY_ARCHIVE} from '../../src/domain/archive';
 import type {Archive} from '../../src/domain/archive';
 import {getMonth, toLocalDate} from '../../src/domain/dates';
+import {isDoneOrder} from '../../src/domain/orders/orderStates';
 import type {OrderState} from '../../src/domain/records';
+import {
+  createSignalKey,
+  filterLongDowntimeOrders,
+} from '../../src/domain/signals/signals';
 import {
   generateEntry,
   generateOrder,
@@ -96,6 +101,13 @@ export function generateArchive({
     journal,
     orders: groupBy(orders, order => getMonth(order.createdAt)),
     purchases: groupBy(purchases, purchase => getMonth(purchase.date)),
+    acknowledgements: filterLongDowntimeOrders(
+      orders.filter(isDoneOrder),
+      EMPTY_ARCHIVE.settings.longDowntimeH,
+    ).map(order => ({
+      key: createSignalKey('longDowntime', order.id),
+      acknowledgedAt: order.createdAt,
+    })),
     budgets: Object.keys(journal).map(month => ({
       month,
       amountCents: 10_000_000,

@@ -11,7 +11,8 @@ export interface ShopEvent {
   createCommands: (state: RootState) => Command[];
 }
 
-const NULL_REPOSITORY: ArchiveRepository = {
+/** Accepts every write and stores nothing. */
+export const NULL_REPOSITORY: ArchiveRepository = {
   load: async () => EMPTY_ARCHIVE,
   save: async () => {},
   erase: async () => {},
