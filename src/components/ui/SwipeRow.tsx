@@ -82,14 +82,17 @@ export function SwipeRow({
     isDestructive,
     onPress: runAction,
   }: SwipeAction): ReactNode {
-    const closeAndRun = (): void => {
-      rowRef.current?.close();
+    const handlePress = (): void => {
+      // A destructive action unmounts the row, and closing would then update a dropped gesture.
+      if (!isDestructive) {
+        rowRef.current?.close();
+      }
       runAction();
     };
     return (
       <Touchable
         key={label}
-        onPress={closeAndRun}
+        onPress={handlePress}
         style={[styles.action, isDestructive && styles.destructiveAction]}>
         <Icon name={icon} color="onFill" />
         <Text variant="badge" color="onFill">
