@@ -23,23 +23,24 @@ interface Props {
 const BAR_WIDTH = 30;
 const BAR_RADIUS = 8;
 const MAX_BAR_HEIGHT = 72;
+/** Keeps a small value distinct from 0 beside a large one. */
+const MIN_BAR_HEIGHT = 6;
 /** A value of 0 still marks its position. */
-const MIN_BAR_HEIGHT = 3;
+const ZERO_BAR_HEIGHT = 3;
 
-export function calculateBarHeights(values: readonly number[]): number[] {
-  const maxValue = Math.max(...values, 1);
-  return values.map(value =>
-    Math.max(MIN_BAR_HEIGHT, Math.round((value / maxValue) * MAX_BAR_HEIGHT)),
-  );
+function calculateBarHeight(value: number, maxValue: number): number {
+  return value === 0
+    ? ZERO_BAR_HEIGHT
+    : Math.max(MIN_BAR_HEIGHT, Math.round((value / maxValue) * MAX_BAR_HEIGHT));
 }
 
 export function BarChart({bars, summary}: Props): ReactNode {
   const {colors, tones} = useTheme();
-  const heights = calculateBarHeights(bars.map(bar => bar.value));
+  const maxValue = Math.max(...bars.map(bar => bar.value));
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
-      {bars.map(({label, valueLabel, isHighlighted}, index) => {
-        const height = heights[index] ?? MIN_BAR_HEIGHT;
+      {bars.map(({label, value, valueLabel, isHighlighted}) => {
+        const height = calculateBarHeight(value, maxValue);
         const textProps = {
           variant: isHighlighted ? 'strongSmallLabel' : 'smallLabel',
           color: isHighlighted ? 'brand' : 'secondary',
