@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import type {FieldValues} from 'react-hook-form';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {TextInput} from 'react-native';
 import {Input, Text} from '../ui';
 import type {InputProps} from '../ui';
@@ -123,7 +123,11 @@ export function TextField<Values extends FieldValues, Fields>({
           {...inputProps}
         />
         {suffix ? (
-          <Text variant="label" numberOfLines={1}>
+          <Text
+            variant="label"
+            align="right"
+            numberOfLines={3}
+            style={styles.suffix}>
             {suffix}
           </Text>
         ) : null}
@@ -139,3 +143,7 @@ export function TextField<Values extends FieldValues, Fields>({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  suffix: {maxWidth: '44%'},
+});

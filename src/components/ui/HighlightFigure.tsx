@@ -40,6 +40,6 @@ export function HighlightFigure({label, value, accessory}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // The accessory overflows the label's line, so that the value has the full width.
-  accessory: {marginTop: -spacing.md, marginBottom: -spacing.lg},
+  accessory: {marginVertical: -spacing.sm - spacing.xxs},
   value: {alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xxs},
 });
