@@ -1,0 +1,40 @@
+import type {z} from 'zod';
+import {
+  createDecimalFormat,
+  createNumberTextSchema,
+} from '../../components/form';
+import type {Settings} from '../../domain/records';
+import {settingsSchema} from '../../domain/settings';
+import type {RecordForm} from '../../hooks/useRecordForm';
+import {formatDecimal} from '../../utils/numberFormat';
+
+export const PERCENTAGE_FORMAT = createDecimalFormat('%');
+export const HOURS_FORMAT = createDecimalFormat('h');
+
+const {shape} = settingsSchema;
+
+export const settingsFormSchema = settingsSchema.extend({
+  highScrapPct: createNumberTextSchema(PERCENTAGE_FORMAT, shape.highScrapPct, {
+    requiredMessage: 'Enter a scrap rate.',
+  }),
+  longDowntimeH: createNumberTextSchema(HOURS_FORMAT, shape.longDowntimeH, {
+    requiredMessage: 'Enter a number of hours.',
+  }),
+  paceTolerancePct: createNumberTextSchema(
+    PERCENTAGE_FORMAT,
+    shape.paceTolerancePct,
+    {requiredMessage: 'Enter a percentage.'},
+  ),
+});
+
+export type SettingsFormValues = z.input<typeof settingsFormSchema>;
+export type SettingsForm = RecordForm<SettingsFormValues, Settings>;
+
+export function getSettingsValues(settings: Settings): SettingsFormValues {
+  return {
+    currency: settings.currency,
+    highScrapPct: formatDecimal(settings.highScrapPct),
+    longDowntimeH: formatDecimal(settings.longDowntimeH),
+    paceTolerancePct: formatDecimal(settings.paceTolerancePct),
+  };
+}
