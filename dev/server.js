@@ -1,6 +1,5 @@
 // Serves the browser preview, and prints its address once the first bundle is built.
 const Metro = require('metro');
-const config = require('./metro.config');
 
 const HOST = '127.0.0.1';
 const BUNDLE_PATH = '/dev/index.bundle?platform=web';
@@ -15,6 +14,9 @@ const reporter = {
 };
 
 async function startServer() {
+  const config = await Metro.loadConfig({
+    config: require.resolve('./metro.config'),
+  });
   const origin = `http://${HOST}:${config.server.port}`;
   await Metro.runServer({...config, reporter}, {host: HOST});
   console.log('Building the preview. The first build takes about a minute.');
