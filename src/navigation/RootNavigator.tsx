@@ -8,8 +8,17 @@ import type {ReactNode} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {OverlayProvider} from '../components/overlay';
 import {useClockSync} from '../hooks/useClockSync';
+import {ToolRankingScreen} from '../screens/costs/ToolRankingScreen';
 import {EntryFormScreen} from '../screens/journal/EntryFormScreen';
 import {ToolJournalScreen} from '../screens/journal/ToolJournalScreen';
+import {OrderDetailScreen} from '../screens/orders/OrderDetailScreen';
+import {OrderFormScreen} from '../screens/orders/OrderFormScreen';
+import {ToolOrdersScreen} from '../screens/orders/ToolOrdersScreen';
+import {PartDetailScreen} from '../screens/parts/PartDetailScreen';
+import {PartFormScreen} from '../screens/parts/PartFormScreen';
+import {PurchasesScreen} from '../screens/parts/PurchasesScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {SignalsScreen} from '../screens/signals/SignalsScreen';
 import {ToolDetailScreen} from '../screens/tools/ToolDetailScreen';
 import {ToolFormScreen} from '../screens/tools/ToolFormScreen';
 import {useTheme} from '../theme';
@@ -41,6 +50,15 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="ToolForm" component={ToolFormScreen} />
           <Stack.Screen name="ToolJournal" component={ToolJournalScreen} />
           <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+          <Stack.Screen name="ToolOrders" component={ToolOrdersScreen} />
+          <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+          <Stack.Screen name="OrderForm" component={OrderFormScreen} />
+          <Stack.Screen name="PartDetail" component={PartDetailScreen} />
+          <Stack.Screen name="PartForm" component={PartFormScreen} />
+          <Stack.Screen name="Purchases" component={PurchasesScreen} />
+          <Stack.Screen name="ToolRanking" component={ToolRankingScreen} />
+          <Stack.Screen name="Signals" component={SignalsScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Navigator>
       </OverlayProvider>
     </NavigationContainer>

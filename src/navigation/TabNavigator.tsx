@@ -1,7 +1,11 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement, ReactNode} from 'react';
+import {CostsScreen} from '../screens/costs/CostsScreen';
 import {JournalScreen} from '../screens/journal/JournalScreen';
+import {OrdersScreen} from '../screens/orders/OrdersScreen';
+import {OverviewScreen} from '../screens/overview/OverviewScreen';
+import {PartsScreen} from '../screens/parts/PartsScreen';
 import {ToolsScreen} from '../screens/tools/ToolsScreen';
 import {TabBar} from './TabBar';
 import {TabStoreProvider} from './TabStoreProvider';
@@ -29,8 +33,12 @@ export function TabNavigator(): ReactNode {
       tabBar={renderTabBar}
       screenLayout={renderTabLayout}
       screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Overview" component={OverviewScreen} />
       <Tab.Screen name="Tools" component={ToolsScreen} />
       <Tab.Screen name="Journal" component={JournalScreen} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
+      <Tab.Screen name="Parts" component={PartsScreen} />
+      <Tab.Screen name="Costs" component={CostsScreen} />
     </Tab.Navigator>
   );
 }
