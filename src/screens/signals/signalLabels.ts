@@ -96,7 +96,7 @@ function describeDowntime(order: Order, longDowntimeH: number): string {
   );
 }
 
-/** States the figures behind `signal`. `partDemand` is null unless it is a stock signal. */
+/** States the figures behind `signal`. `partDemand` is null unless its type is `emptyStock`. */
 export function describeSignalFigures(
   signal: Signal,
   {currency, highScrapPct, longDowntimeH}: Settings,

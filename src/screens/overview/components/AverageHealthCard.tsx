@@ -42,7 +42,7 @@ export function AverageHealthCard({overview}: Props): ReactNode {
 
   return (
     <HighlightCard isRetired={!hasActiveTool}>
-      <Row gap="lg">
+      <Row>
         <Touchable onPress={openTools}>
           <HealthRing score={overview.averageHealthScore} isLarge />
         </Touchable>
@@ -50,7 +50,6 @@ export function AverageHealthCard({overview}: Props): ReactNode {
           <ListRow
             {...describeHealth(overview)}
             titleVariant="heading"
-            hasChevron
             onPress={openTools}
           />
           <Row>

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {
   Badge,
   Card,
-  DividedStack,
+  Divider,
   IconTile,
   ListRow,
   Stack,
@@ -31,6 +31,25 @@ const SERVICE_STATUS_LABELS: Record<ServiceStatus, string> = {
   overdue: 'Overdue',
 };
 
+function NextToolRow({figures}: {figures: ToolFigures}): ReactNode {
+  const navigation = useNavigation();
+  const {id: toolId, number} = figures.tool;
+  return (
+    <>
+      <Divider />
+      <ListRow
+        title={number}
+        trailing={
+          <Text variant="label" color={getDueColor(figures)}>
+            {describeDue(figures)}
+          </Text>
+        }
+        onPress={() => navigation.navigate('ToolDetail', {toolId})}
+      />
+    </>
+  );
+}
+
 /** Renders nothing if no tool is active. */
 export function ClosestToolsCard({closestTools}: Props): ReactNode {
   const navigation = useNavigation();
@@ -41,40 +60,31 @@ export function ClosestToolsCard({closestTools}: Props): ReactNode {
 
   const {tool, serviceStatus} = closestFigures;
   const tone = SERVICE_STATUS_TONES[serviceStatus];
-  const openTool = (toolId: string): void =>
-    navigation.navigate('ToolDetail', {toolId});
-
   return (
     <Card
       title="Closest to service"
       accessory={
         <Badge label={SERVICE_STATUS_LABELS[serviceStatus]} tone={tone} />
       }>
-      <DividedStack>
-        <Touchable onPress={() => openTool(tool.id)}>
-          <Stack>
-            <ListRow
-              title={tool.number}
-              subtitle={describeTool(tool)}
-              leading={<IconTile icon="Anvil" tone={tone} />}
-              hasChevron
-            />
-            <LabelledIntervalBar figures={closestFigures} />
-          </Stack>
-        </Touchable>
-        {nextFigures.map(figures => (
+      <Touchable
+        onPress={() => navigation.navigate('ToolDetail', {toolId: tool.id})}>
+        <Stack>
           <ListRow
-            key={figures.tool.id}
-            title={figures.tool.number}
-            trailing={
-              <Text variant="label" color={getDueColor(figures)}>
-                {describeDue(figures)}
-              </Text>
-            }
-            onPress={() => openTool(figures.tool.id)}
+            title={tool.number}
+            subtitle={describeTool(tool)}
+            leading={<IconTile icon="Anvil" tone={tone} />}
+            hasChevron
           />
-        ))}
-      </DividedStack>
+          <LabelledIntervalBar figures={closestFigures} />
+        </Stack>
+      </Touchable>
+      {nextFigures.length > 0 && (
+        <Stack gap="xs">
+          {nextFigures.map(figures => (
+            <NextToolRow key={figures.tool.id} figures={figures} />
+          ))}
+        </Stack>
+      )}
     </Card>
   );
 }

@@ -30,7 +30,9 @@ export function SignalSummary({
   const settings = useAppSelector(selectSettings);
   const partDemand = useAppSelector(
     state =>
-      'part' in signal ? selectPartDemand(state, signal.part.id) : null,
+      signal.type === 'emptyStock'
+        ? selectPartDemand(state, signal.part.id)
+        : null,
     isEqual,
   );
   return (

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow, Card, Text} from '../../../components/ui';
 import type {Timestamp} from '../../../domain/dates';
 import type {Warning} from '../../../domain/signals/signals';
@@ -53,13 +53,14 @@ export const WarningCard = memo(
               onPress={() => onAcknowledge([warning])}
             />
           )}
-          <Button
-            {...fix}
-            accessibilityLabel={`${fix.label}: ${title}`}
-            variant="secondary"
-            isCompact
-            grow={4}
-          />
+          <View style={styles.fixButton}>
+            <Button
+              {...fix}
+              accessibilityLabel={`${fix.label}: ${title}`}
+              variant="secondary"
+              isCompact
+            />
+          </View>
         </ButtonRow>
       </Card>
     );
@@ -70,4 +71,6 @@ export const WarningCard = memo(
 const styles = StyleSheet.create({
   // The list has no gaps, because its persistent rows touch.
   card: {marginBottom: spacing.md},
+  // A width that does not depend on the label aligns the buttons of all cards.
+  fixButton: {flexBasis: '41%', flexGrow: 1},
 });
