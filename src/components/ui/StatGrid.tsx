@@ -28,13 +28,13 @@ export function StatGrid({
   const minWidth = `${Math.floor(100 / columnCount)}%` as const;
   return (
     <View style={styles.grid}>
-      {stats.map(({label, value, color}) => (
+      {stats.map(({label, value, color}, index) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value || 'none'}`}
-          style={[styles.cell, {minWidth}]}>
+          style={[styles.cell, index < stats.length - 1 && {minWidth}]}>
           <Text variant="caption">{label}</Text>
           <Text variant="strong" color={color} numberOfLines={maxLineCount}>
             {value || NO_VALUE}
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: spacing.md,
-    marginRight: -spacing.sm,
+    marginRight: -spacing.md,
   },
-  cell: {maxWidth: '100%', paddingRight: spacing.sm},
+  cell: {maxWidth: '100%', paddingRight: spacing.md},
 });

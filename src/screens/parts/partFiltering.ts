@@ -2,10 +2,11 @@ import {getPartStatus} from '../../domain/parts/partStatus';
 import type {PartStatus} from '../../domain/parts/partStatus';
 import {compareByStock} from '../../domain/parts/stock';
 import type {Part} from '../../domain/records';
-import {compareNaturally, createSearchMatcher} from '../../utils/text';
+import {compareNaturally} from '../../utils/text';
+import type {ListDefinition} from '../shared/SearchableListScreen';
+import {PART_STATUS_BADGES} from './partLabels';
 
-export type PartSort = 'urgency' | 'name' | 'stock' | 'location';
-export type PartFilter = Exclude<PartStatus, 'sufficient'> | 'all';
+type Comparator = (left: Part, right: Part) => number;
 
 const STATUS_RANKS: Record<PartStatus, number> = {
   empty: 0,
@@ -18,36 +19,54 @@ function compareByName(left: Part, right: Part): number {
   return compareNaturally(left.name, right.name);
 }
 
-const COMPARATORS: Record<PartSort, (left: Part, right: Part) => number> = {
-  urgency: (left, right) =>
-    STATUS_RANKS[getPartStatus(left)] - STATUS_RANKS[getPartStatus(right)],
-  name: compareByName,
-  stock: compareByStock,
-  location: (left, right) =>
+function compareByStatus(left: Part, right: Part): number {
+  return STATUS_RANKS[getPartStatus(left)] - STATUS_RANKS[getPartStatus(right)];
+}
+
+function compareByLocation(left: Part, right: Part): number {
+  return (
     Number(left.location === '') - Number(right.location === '') ||
-    compareNaturally(left.location, right.location),
+    compareNaturally(left.location, right.location)
+  );
+}
+
+/** In every sort, discontinued parts come last and ties go by name. */
+function createComparator(compareParts: Comparator): Comparator {
+  return (left, right) =>
+    Number(left.isDiscontinued) - Number(right.isDiscontinued) ||
+    compareParts(left, right) ||
+    compareByName(left, right);
+}
+
+export const PART_LIST: ListDefinition<Part> = {
+  recordName: 'part',
+  searchFieldNames: 'name or number',
+  getSearchTexts: part => [part.name, part.articleNo],
+  getKey: part => part.id,
+  filters: (['empty', 'low', 'discontinued'] as const).map(status => ({
+    label: PART_STATUS_BADGES[status].label,
+    matchesItem: part => getPartStatus(part) === status,
+  })),
+  sorts: [
+    {
+      label: 'Urgency',
+      detail: 'Out of stock first, then low',
+      compareItems: createComparator(compareByStatus),
+    },
+    {
+      label: 'Name',
+      detail: 'A to Z',
+      compareItems: createComparator(compareByName),
+    },
+    {
+      label: 'Stock',
+      detail: 'Fewest pieces first',
+      compareItems: createComparator(compareByStock),
+    },
+    {
+      label: 'Location',
+      detail: 'Shelf by shelf',
+      compareItems: createComparator(compareByLocation),
+    },
+  ],
 };
-
-export function searchParts(parts: readonly Part[], query: string): Part[] {
-  const matchesQuery = createSearchMatcher(query);
-  return parts.filter(part => matchesQuery(part.name, part.articleNo));
-}
-
-export function filterParts(
-  parts: readonly Part[],
-  filter: PartFilter,
-): Part[] {
-  return parts.filter(
-    part => filter === 'all' || getPartStatus(part) === filter,
-  );
-}
-
-/** In every `sort`, discontinued parts come last and ties go by name. */
-export function sortParts(parts: readonly Part[], sort: PartSort): Part[] {
-  return [...parts].sort(
-    (left, right) =>
-      Number(left.isDiscontinued) - Number(right.isDiscontinued) ||
-      COMPARATORS[sort](left, right) ||
-      compareByName(left, right),
-  );
-}

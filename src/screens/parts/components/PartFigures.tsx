@@ -5,7 +5,7 @@ import type {Stat} from '../../../components/ui';
 import {getPartStatus} from '../../../domain/parts/partStatus';
 import type {Part} from '../../../domain/records';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
-import {typography} from '../../../theme';
+import {spacing, typography} from '../../../theme';
 import type {TextVariant} from '../../../theme';
 import {formatInteger} from '../../../utils/numberFormat';
 import {STOCK_COLORS} from '../partLabels';
@@ -55,7 +55,7 @@ export function PartFigures({part, children}: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figure: {minWidth: '21%', maxWidth: '100%'},
+  figure: {minWidth: '20%', maxWidth: '100%', paddingRight: spacing.sm},
   // One line height for both text sizes keeps the labels level.
   value: {lineHeight: typography.figure.lineHeight},
   action: {marginLeft: 'auto'},

@@ -22,6 +22,7 @@ export function StockCard({part, demandQty}: Props): ReactNode {
       <HighlightFigure
         label="In stock"
         value={formatInteger(part.stock)}
+        isNegative={part.stock < 0}
         accessory={<PartStatusBadge part={part} />}
       />
       <Divider />

@@ -22,7 +22,7 @@ export function DeletePurchaseDialog({purchase, part}: Props): ReactNode {
       icon="Trash2"
       tone="danger"
       title="Delete this purchase?"
-      message={`Its ${formatCount(purchase.qty, 'piece')} will be taken back out of stock. The part’s price stays as it is.`}
+      message={`${formatCount(purchase.qty, 'piece')} will be taken back out of stock. The part’s price stays as it is.`}
       confirmLabel={shortage ? 'Delete anyway' : 'Delete purchase'}
       cancelLabel="Keep purchase"
       isDestructive

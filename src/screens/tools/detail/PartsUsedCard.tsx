@@ -34,6 +34,7 @@ export function PartsUsedCard({toolId}: Props): ReactNode {
             key={part.id}
             title={part.name}
             subtitle={`${formatCount(qty, 'piece')} · ${formatInteger(part.stock)} in stock`}
+            subtitleColor={part.stock < 0 ? 'danger' : undefined}
             value={formatMoney(costCents)}
             hasChevron
             onPress={() => navigation.navigate('PartDetail', {partId: part.id})}
