@@ -1,6 +1,6 @@
 import type {View} from './view';
 
-const FULL_HEIGHT = 1250;
+const FULL_HEIGHT = 1350;
 
 const costs = [{tab: 'Costs'}];
 const pastMonth = [...costs, 'Previous month'];
@@ -12,10 +12,28 @@ function createBudgetSteps(text: string) {
   return [/^(Budget:|Set budget)/, {fields: {Budget: text}}, 'Save budget'];
 }
 
+function createReopenSteps(toolName: RegExp, orderName: RegExp) {
+  return [
+    toolName,
+    orderName,
+    'Reopen',
+    'Reopen order',
+    /^Order reopened/,
+    'Back',
+    'Back',
+  ];
+}
+
 export const costViews: View[] = [
   {name: 'costs', steps: costs, height: FULL_HEIGHT},
   {name: 'costs-empty', query: 'data=empty', steps: costs, height: FULL_HEIGHT},
-  {name: 'costs-extreme', query: 'data=extreme', steps: costs, height: 1500},
+  {
+    name: 'costs-extreme',
+    query: 'data=extreme',
+    steps: costs,
+    height: FULL_HEIGHT,
+  },
+  {name: 'costs-running-high', steps: [...costs, ...createBudgetSteps('7000')]},
   {name: 'costs-over-budget', steps: [...costs, ...createBudgetSteps('1000')]},
   {name: 'costs-no-budget', steps: [...costs, ...createBudgetSteps('')]},
   {name: 'costs-past', steps: pastMonth, height: FULL_HEIGHT},
@@ -48,4 +66,13 @@ export const costViews: View[] = [
   },
   {name: 'costs-ranking', steps: ranking},
   {name: 'costs-ranking-extreme', query: 'data=extreme', steps: ranking},
+  {
+    name: 'costs-ranking-empty',
+    query: 'data=extreme',
+    steps: [
+      ...ranking,
+      ...createReopenSteps(/WZ-1042/, /^Spring change/),
+      ...createReopenSteps(/WZ-2210/, /^Punch change/),
+    ],
+  },
 ];

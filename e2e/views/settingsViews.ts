@@ -30,6 +30,7 @@ export const settingsViews: View[] = [
     ],
     height: 1200,
   },
+  {name: 'settings-discard', steps: [...settings, {option: '$'}, 'Close']},
   {name: 'settings-erase', steps: eraseDialog},
   {
     name: 'settings-erase-failed',

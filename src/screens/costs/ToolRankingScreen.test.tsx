@@ -62,4 +62,11 @@ describe('the full ranking', () => {
     expect(screen.getByRole('heading', {name: '40 tools'})).toBeOnTheScreen();
     expect(getRankedRows().length).toBeLessThan(20);
   });
+
+  test('shows its empty state once the only order is reopened', async () => {
+    await openCostsWithLabour([10_000]);
+    await pressButtons('All tools by cost', 'T1', 'Grinding');
+    await pressButtons('Reopen', 'Reopen order', 'Back', 'Back');
+    expect(screen.getByText('No costs in this month')).toBeOnTheScreen();
+  });
 });

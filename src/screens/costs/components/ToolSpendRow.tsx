@@ -6,6 +6,7 @@ import {SpendBar} from '../../../components/charts/SpendBar';
 import {Row, Stack, Text, Touchable} from '../../../components/ui';
 import type {ToolSpend} from '../../../domain/costs/monthlyCosts';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
+import {spacing} from '../../../theme';
 
 // The figures are separate props, so that `memo` skips a row whose costs are unchanged.
 interface Props extends ToolSpend {
@@ -35,7 +36,7 @@ export const ToolSpendRow = memo(
       <Touchable
         aria-label={`${rank}. ${tool.number}: ${formatMoney(spendCents)}, ${labourText}, ${materialText}`}
         onPress={() => navigation.navigate('ToolDetail', {toolId: tool.id})}>
-        <Stack gap="xs">
+        <Stack gap="xs" style={styles.content}>
           <Row gap="sm" justify="flex-end" wrap>
             <Text color="secondary">{rank}</Text>
             <Text numberOfLines={1} style={styles.toolNumber}>
@@ -61,6 +62,7 @@ export const ToolSpendRow = memo(
 );
 
 const styles = StyleSheet.create({
+  content: {paddingVertical: spacing.xs},
   // An amount that leaves the number less than this width moves to its own line.
   toolNumber: {flexBasis: 90, flexGrow: 1},
 });
