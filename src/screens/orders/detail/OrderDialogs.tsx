@@ -63,7 +63,7 @@ export function ReopenOrderDialog({
       icon="RotateCcw"
       tone="warning"
       title="Reopen this order?"
-      message={`It is in progress again. ${describeReversal(order)}`}
+      message={`It goes back to in progress. ${describeReversal(order)}`}
       confirmLabel="Reopen order"
       cancelLabel="Keep it done"
       command={reopenOrder(order.id)}

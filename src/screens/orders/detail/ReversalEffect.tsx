@@ -8,8 +8,8 @@ import {useStateSnapshot} from './useStateSnapshot';
 /** The sentence that introduces `ReversalEffect`. */
 export function describeReversal(order: DoneOrder): string {
   return order.partLines.length > 0
-    ? 'Its parts return to stock and its cost leaves the spend.'
-    : 'Its cost leaves the spend.';
+    ? 'Its parts return to stock and its cost no longer counts.'
+    : 'Its cost no longer counts.';
 }
 
 /** What reopening or deleting a done order changes. */

@@ -33,7 +33,6 @@ export function SummaryCard({order, figures}: Props): ReactNode {
         }
         leading={<HealthRing score={isActive ? health.score : null} />}
         trailing={<Badge {...ORDER_STATE_BADGES[order.state]} />}
-        hasChevron
         onPress={() => navigation.navigate('ToolDetail', {toolId: tool.id})}
       />
       <Divider />

@@ -28,6 +28,8 @@ interface StepItem {
 
 /** Without it, the drag gesture takes every touch and the form cannot scroll. */
 const DRAG_ACTIVATION_DISTANCE = 20;
+/** Stiffer than the default, because the new position is reported only once the step is at rest. */
+const DROP_SPRING = {stiffness: 500};
 
 /** The form's scroll container. A draggable list cannot be nested in another, so the steps are its items. */
 export function ChecklistScrollContent({
@@ -89,6 +91,7 @@ export function ChecklistScrollContent({
       renderItem={renderStep}
       onDragEnd={({from, to}) => move(from, to)}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      animationConfig={DROP_SPRING}
       // Every step stays mounted, so that it can take the focus and show its error.
       initialNumToRender={LIMITS.checklistItemCount}
       keyboardShouldPersistTaps="handled"

@@ -65,9 +65,11 @@ export function PartLineRow({
               returnKeyType="done"
             />
           </View>
-          <Text variant="strong">
-            {formatMoney(estimateLineCostCents(line, part))}
-          </Text>
+          {line.qty > 0 && (
+            <Text variant="strong">
+              {formatMoney(estimateLineCostCents(line, part))}
+            </Text>
+          )}
         </Row>
       </Stack>
       <Divider />

@@ -3,7 +3,7 @@ import {AccessibilityInfo, View} from 'react-native';
 import type {AccessibilityActionEvent} from 'react-native';
 import {FrameButton, TextField} from '../../../components/form';
 import {CardSegment} from '../../../components/ui';
-import {createStylesHook, spacing} from '../../../theme';
+import {createStylesHook, radii, spacing} from '../../../theme';
 import type {OrderForm} from './orderFormValues';
 
 interface Props {
@@ -60,6 +60,7 @@ export function StepRow({
             name={`checklist.${index}.text`}
             label={`Step ${stepNumber}`}
             isLabelHidden
+            variant="body"
             placeholder="Describe the step"
             onSubmitEditing={onSubmit}
             leading={
@@ -94,5 +95,10 @@ export function StepRow({
 
 const useStyles = createStylesHook(({colors, shadows}) => ({
   content: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
-  dragging: {backgroundColor: colors.sheet, boxShadow: shadows.floating},
+  dragging: {
+    overflow: 'hidden',
+    borderRadius: radii.button,
+    backgroundColor: colors.sheet,
+    boxShadow: shadows.floating,
+  },
 }));

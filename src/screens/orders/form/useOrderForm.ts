@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
+import type {Timestamp} from '../../../domain/dates';
 import {validateCompletionTime} from '../../../domain/orders/completion';
 import {validateOrder} from '../../../domain/orders/orderRules';
-import type {Timestamp} from '../../../domain/dates';
 import type {Order} from '../../../domain/records';
 import {getReferencedRow} from '../../../domain/tables';
 import type {ValidationIssue} from '../../../domain/validation';
