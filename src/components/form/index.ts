@@ -16,3 +16,4 @@ export * from './SelectButton';
 export * from './StepperField';
 export * from './TextField';
 export type {FormScroll} from './useFormScroll';
+export {useFrameStyle} from './useFrameStyle';

@@ -52,6 +52,6 @@ export function FigureTiles({tiles}: Props): ReactNode {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP},
   cell: {flexGrow: 1, maxWidth: '100%', padding: HALF_GAP},
-  tile: {flexGrow: 1, padding: spacing.md, paddingRight: spacing.xs},
+  tile: {flexGrow: 1, padding: spacing.md, paddingRight: spacing.xxs},
   value: {marginVertical: spacing.xxs},
 });

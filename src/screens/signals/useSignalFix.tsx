@@ -48,11 +48,7 @@ export function useSignalFix(signal: Signal): SignalFix {
     case 'pace':
       return {
         label: 'See costs',
-        onPress: () =>
-          navigation.popTo('Tabs', {
-            screen: 'Costs',
-            params: {month: signal.month},
-          }),
+        onPress: () => navigation.popTo('Tabs', {screen: 'Costs', params: {}}),
       };
   }
 }

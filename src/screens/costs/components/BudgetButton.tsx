@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useFrameStyle} from '../../../components/form/useFrameStyle';
+import {useFrameStyle} from '../../../components/form';
 import {useOpenOverlay} from '../../../components/overlay';
 import {Icon, Row, Text, Touchable} from '../../../components/ui';
 import type {MonthlyCosts} from '../../../domain/costs/monthlyCosts';

@@ -48,7 +48,7 @@ function describePace(pace: BudgetPace | null): Omit<FigureTile, 'label'> {
 
 export function OverviewTiles({overview}: Props): ReactNode {
   const navigation = useNavigation();
-  const {month, pace} = useAppSelector(selectCurrentMonthCosts);
+  const {pace} = useAppSelector(selectCurrentMonthCosts);
   return (
     <FigureTiles
       tiles={[
@@ -68,7 +68,7 @@ export function OverviewTiles({overview}: Props): ReactNode {
           label: 'Budget pace',
           ...describePace(pace),
           onPress: () =>
-            navigation.navigate('Tabs', {screen: 'Costs', params: {month}}),
+            navigation.navigate('Tabs', {screen: 'Costs', params: {}}),
         },
       ]}
     />
