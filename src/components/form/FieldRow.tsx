@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 import type {ReactNode} from 'react';
 import {get, useFormState} from 'react-hook-form';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
-import {useWindowDimensions} from 'react-native';
+import {useIsNarrowWindow} from '../layout';
 import {Row, Stack} from '../ui';
 import {Field, IsInFieldRowContext} from './Field';
 
@@ -13,9 +13,6 @@ interface Props<Values extends FieldValues, Fields> {
   hint?: string;
   children: ReactNode;
 }
-
-/** At the default text size. */
-const MIN_WINDOW_WIDTH = 350;
 
 /** Fields side by side with their errors below the row, or stacked where that is too narrow. */
 export function FieldRow<Values extends FieldValues, Fields>({
@@ -28,9 +25,9 @@ export function FieldRow<Values extends FieldValues, Fields>({
   const messages = uniq(
     names.map(name => get(errors, `${name}.message`)),
   ).filter(Boolean);
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
 
-  if (width / fontScale < MIN_WINDOW_WIDTH) {
+  if (isNarrow) {
     return (
       <Field hint={hint}>
         <Stack>{children}</Stack>

@@ -34,7 +34,7 @@ export function createMoneyFormat(currency: string): NumberFormat {
   };
 }
 
-export function createDecimalFormat(unit: string): NumberFormat {
+function createDecimalFormat(unit: string): NumberFormat {
   return {
     parseText: text => parseDecimalInput(text, unit),
     formatValue: formatDecimal,
@@ -42,6 +42,9 @@ export function createDecimalFormat(unit: string): NumberFormat {
     unit,
   };
 }
+
+export const HOURS_FORMAT = createDecimalFormat('h');
+export const PERCENTAGE_FORMAT = createDecimalFormat('%');
 
 /** Returns the value of a field's current text for a preview, or null if it is blank or invalid. */
 export function readNumberText(

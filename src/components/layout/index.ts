@@ -8,3 +8,4 @@ export * from './ScrollContent';
 export * from './SectionHeading';
 export * from './StackHeader';
 export * from './TabHeader';
+export * from './useIsNarrowWindow';

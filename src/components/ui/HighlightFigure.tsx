@@ -55,7 +55,7 @@ export function HighlightFigure({
 const styles = StyleSheet.create({
   // The accessory overflows the label's line, so that the value has the full width.
   accessory: {marginVertical: -spacing.sm - spacing.xxs},
-  value: {alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xxs},
+  value: {alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xs},
   negativeValue: {
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,

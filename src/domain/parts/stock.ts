@@ -64,11 +64,9 @@ function describeShortage({part, qty}: StockChange): string {
 export function validateStockChanges(
   changes: readonly StockChange[],
 ): ValidationIssue[] {
-  return changes
-    .filter(isShortage)
-    .map(change => ({
-      cause: 'insufficientStock',
-      field: null,
-      message: describeShortage(change),
-    }));
+  return changes.filter(isShortage).map(change => ({
+    cause: 'insufficientStock',
+    field: null,
+    message: describeShortage(change),
+  }));
 }

@@ -1,15 +1,13 @@
 import type {z} from 'zod';
 import {
-  createDecimalFormat,
   createNumberTextSchema,
+  HOURS_FORMAT,
+  PERCENTAGE_FORMAT,
 } from '../../components/form';
 import type {Settings} from '../../domain/records';
 import {settingsSchema} from '../../domain/settings';
 import type {RecordForm} from '../../hooks/useRecordForm';
 import {formatDecimal} from '../../utils/numberFormat';
-
-export const PERCENTAGE_FORMAT = createDecimalFormat('%');
-export const HOURS_FORMAT = createDecimalFormat('h');
 
 const {shape} = settingsSchema;
 

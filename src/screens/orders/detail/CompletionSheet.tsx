@@ -5,6 +5,7 @@ import {useCloseOverlay} from '../../../components/overlay';
 import {Button, Notice, SwitchRow} from '../../../components/ui';
 import {countDoneSteps} from '../../../domain/orders/checklist';
 import {listDraws, validateStockChanges} from '../../../domain/parts/stock';
+import {useStateSnapshot} from '../../../hooks/useStateSnapshot';
 import {selectCompletionEffect} from '../../../redux/orders/effectSelectors';
 import {selectPartsById} from '../../../redux/parts/selectors';
 import {formatCount} from '../../../utils/numberFormat';
@@ -13,7 +14,6 @@ import {EffectRows} from './EffectRows';
 import type {OrderProps} from './orderProps';
 import {useCompletionForm} from './useCompletionForm';
 import {useCurrentTime} from './useCurrentTime';
-import {useStateSnapshot} from './useStateSnapshot';
 
 export function CompletionSheet({order, tool}: OrderProps): ReactNode {
   const closeSheet = useCloseOverlay();

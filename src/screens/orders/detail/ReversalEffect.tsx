@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import type {DoneOrder} from '../../../domain/records';
+import {useStateSnapshot} from '../../../hooks/useStateSnapshot';
 import {selectReversalEffect} from '../../../redux/orders/effectSelectors';
 import {EffectRows} from './EffectRows';
 import type {OrderProps} from './orderProps';
-import {useStateSnapshot} from './useStateSnapshot';
 
 /** The sentence that introduces `ReversalEffect`. */
 export function describeReversal(order: DoneOrder): string {

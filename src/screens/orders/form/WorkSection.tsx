@@ -4,6 +4,7 @@ import {
   createMoneyFormat,
   DateField,
   FieldRow,
+  HOURS_FORMAT,
   NumberField,
   TextField,
 } from '../../../components/form';
@@ -13,7 +14,6 @@ import {useAppSelector} from '../../../redux/hooks';
 import {selectTechnicianSuggestions} from '../../../redux/orders/suggestionSelectors';
 import {selectCurrency} from '../../../redux/settings/selectors';
 import {CompletionTimeButton} from '../components/CompletionTimeButton';
-import {HOURS_FORMAT} from './orderFormValues';
 import type {OrderForm} from './orderFormValues';
 
 interface Props {

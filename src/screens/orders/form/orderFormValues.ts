@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {
-  createDecimalFormat,
   createMoneyFormat,
   createNumberTextSchema,
+  HOURS_FORMAT,
   INTEGER_FORMAT,
 } from '../../../components/form';
 import type {Timestamp} from '../../../domain/dates';
@@ -37,8 +37,6 @@ export interface OrderFormValues extends Omit<
 }
 
 export type OrderForm = RecordForm<OrderFormValues, OrderFormFields>;
-
-export const HOURS_FORMAT = createDecimalFormat('h');
 
 const {shape} = orderFieldsSchema;
 

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {
@@ -13,6 +12,7 @@ import {Button, SwitchRow} from '../../../components/ui';
 import {LIMITS} from '../../../domain/limits';
 import {getReferencedRow} from '../../../domain/tables';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
+import {useStateSnapshot} from '../../../hooks/useStateSnapshot';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectPartsById} from '../../../redux/parts/selectors';
 import {selectCurrency} from '../../../redux/settings/selectors';
@@ -29,9 +29,7 @@ export function RestockSheet({partId}: Props): ReactNode {
   const closeSheet = useCloseOverlay();
   const formatMoney = useFormatMoney();
   const moneyFormat = createMoneyFormat(useAppSelector(selectCurrency));
-  const partsById = useAppSelector(selectPartsById);
-  // Read once: while the sheet closes, its preview must not add the saved quantity again.
-  const [part] = useState(() => getReferencedRow(partsById, partId));
+  const part = getReferencedRow(selectPartsById(useStateSnapshot()), partId);
   const form = useRestockForm(part, moneyFormat);
   const {control} = form;
   const {field: priceSwitch} = useController({

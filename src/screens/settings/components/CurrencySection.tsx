@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useWindowDimensions} from 'react-native';
 import {ChoiceButtons, Field, TextField} from '../../../components/form';
+import {useIsNarrowWindow} from '../../../components/layout';
 import {Card} from '../../../components/ui';
 import type {SettingsForm} from '../settingsFormValues';
 
@@ -17,13 +17,10 @@ const CHOICES = [...PRESET_SYMBOLS, CUSTOM_CHOICE].map(value => ({
   label: value,
 }));
 
-/** The window width that fits all choices in one row, at the default text size. */
-const SINGLE_ROW_MIN_WIDTH = 340;
 const NARROW_COLUMN_COUNT = 3;
 
 export function CurrencySection({form: {control, setValue}}: Props): ReactNode {
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < SINGLE_ROW_MIN_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const currency = useWatch({control, name: 'currency'});
   // Not derived from `currency`: typing "$U" passes through the preset "$".
   const [choice, setChoice] = useState(

@@ -1,8 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {FieldRow, NumberField} from '../../../components/form';
+import {
+  FieldRow,
+  HOURS_FORMAT,
+  NumberField,
+  PERCENTAGE_FORMAT,
+} from '../../../components/form';
 import {Card, Stack, Text} from '../../../components/ui';
-import {HOURS_FORMAT, PERCENTAGE_FORMAT} from '../settingsFormValues';
 import type {SettingsForm} from '../settingsFormValues';
 
 interface Props {

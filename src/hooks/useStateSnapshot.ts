@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useStore} from 'react-redux';
-import type {RootState} from '../../../redux/types';
+import type {RootState} from '../redux/types';
 
 /**
  * Returns the state as of the first render. A confirmation previews its command
