@@ -27,6 +27,7 @@ module.exports = defineConfig({
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts'},
     {name: 'screenshots', testMatch: 'captureScreenshots.ts'},
+    {name: 'profile', testMatch: 'profileScreens.ts'},
   ],
   use: {
     baseURL: ORIGIN,

@@ -28,8 +28,9 @@ export interface View {
 
 /** Longer than any transition in the app. */
 const SETTLE_TIMEOUT_MS = 450;
+const SEED_TIMEOUT_MS = 100_000;
 
-function runStep(page: Page, step: Step) {
+export function runStep(page: Page, step: Step) {
   if (typeof step === 'string' || step instanceof RegExp) {
     return pressButtons(page, step);
   }
@@ -54,7 +55,7 @@ export async function waitForTransitions(page: Page) {
 
 export async function openView(page: Page, {query = '', steps}: View) {
   await page.goto(`/?${query}`);
-  await page.locator('#root svg').first().waitFor();
+  await page.locator('#root svg').first().waitFor({timeout: SEED_TIMEOUT_MS});
   for (const step of steps) {
     await runStep(page, step);
   }
