@@ -11,7 +11,6 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: '<rootDir>/test/jest/resolver.js',
   transform: {'\\.mjs$': 'babel-jest'},
