@@ -8,10 +8,6 @@
     <link rel="icon" href="/icon.svg" />
     <style>
       @font-face {
-        font-family: Lato-Regular;
-        src: url(/Lato-Regular.ttf);
-      }
-      @font-face {
         font-family: Lato-Bold;
         src: url(/Lato-Bold.ttf);
       }

@@ -14,10 +14,6 @@ const STATIC_FILES = {
     file: '../src/assets/fonts/Lato-Black.ttf',
     type: 'font/ttf',
   },
-  '/Lato-Regular.ttf': {
-    file: '../src/assets/fonts/Lato-Regular.ttf',
-    type: 'font/ttf',
-  },
 };
 
 function serveStaticFiles(metroMiddleware) {

@@ -4,7 +4,7 @@ import path from 'node:path';
 const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const INFO_PLIST = 'ios/Strikebook/Info.plist';
 const XCODE_PROJECT = 'ios/Strikebook.xcodeproj/project.pbxproj';
-const FONT_FILES = ['Lato-Regular.ttf', 'Lato-Bold.ttf', 'Lato-Black.ttf'];
+const FONT_FILES = ['Lato-Bold.ttf', 'Lato-Black.ttf'];
 
 function resolveProjectPath(relativePath: string) {
   return path.join(__dirname, '..', relativePath);

@@ -2,7 +2,6 @@ import type {TextStyle} from 'react-native';
 
 // Each weight is a family of its own. Adding `fontWeight` makes Android fall back to its system font.
 export const fonts = {
-  regular: 'Lato-Regular',
   bold: 'Lato-Bold',
   black: 'Lato-Black',
 } as const;

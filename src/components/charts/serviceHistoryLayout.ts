@@ -14,7 +14,7 @@ interface AxisLabel {
   text: string;
 }
 
-export interface ServiceHistoryLayout {
+interface ServiceHistoryLayout {
   line: Position[];
   resets: Position[];
   today: Position;

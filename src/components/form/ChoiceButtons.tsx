@@ -10,7 +10,7 @@ export interface Choice<Value> {
   icon?: IconName;
 }
 
-export interface ChoiceButtonsProps<Value> {
+interface Props<Value> {
   /** Names the group for screen readers. */
   label: string;
   choices: readonly Choice<Value>[];
@@ -26,7 +26,7 @@ export function ChoiceButtons<Value extends string>({
   value,
   onChange,
   columnCount = choices.length,
-}: ChoiceButtonsProps<Value>): ReactNode {
+}: Props<Value>): ReactNode {
   const styles = useStyles();
 
   function renderChoice(choice: Choice<Value>): ReactNode {

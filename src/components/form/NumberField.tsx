@@ -5,10 +5,10 @@ import type {NumberFormat} from './numberFormats';
 import {TextField} from './TextField';
 import type {TextFieldProps} from './TextField';
 
-export interface NumberFieldProps<
-  Values extends FieldValues,
-  Fields,
-> extends TextFieldProps<Values, Fields> {
+interface Props<Values extends FieldValues, Fields> extends TextFieldProps<
+  Values,
+  Fields
+> {
   format?: NumberFormat;
 }
 
@@ -16,7 +16,7 @@ export interface NumberFieldProps<
 export function NumberField<Values extends FieldValues, Fields>({
   format = INTEGER_FORMAT,
   ...textFieldProps
-}: NumberFieldProps<Values, Fields>): ReactNode {
+}: Props<Values, Fields>): ReactNode {
   function reformatText(text: string): string {
     const value = readNumberText(format, text);
     return value === null ? text.trim() : format.formatValue(value);

@@ -5,7 +5,7 @@ import type {TextInput, View} from 'react-native';
 export type ViewRef = RefObject<View | null>;
 export type InputRef = RefObject<TextInput | null>;
 
-export interface FormViewportValue {
+interface FormViewportValue {
   /** The mounted text inputs, in the order that Next visits them. */
   inputRefs: Set<InputRef>;
   /** The fields that show an error. */

@@ -4,7 +4,6 @@ export * from './DateField';
 export * from './datePicker';
 export * from './DatePickerSheet';
 export {Field} from './Field';
-export type {FieldProps} from './fieldProps';
 export * from './FieldRow';
 export * from './FormScreen';
 export * from './FormSheet';

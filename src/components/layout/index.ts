@@ -1,6 +1,7 @@
 export * from './BottomBar';
 export * from './CenteredScreen';
 export * from './DeletedRecordScreen';
+export * from './EmptyTabScreen';
 export * from './KeyboardSafeView';
 export * from './List';
 export * from './Screen';

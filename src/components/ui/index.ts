@@ -3,6 +3,7 @@ export * from './Button';
 export * from './ButtonRow';
 export * from './Card';
 export * from './CardSegment';
+export * from './CheckboxRow';
 export * from './Chip';
 export * from './ChipBar';
 export * from './CountFilter';

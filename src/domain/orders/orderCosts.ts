@@ -13,7 +13,7 @@ export interface Spend {
   spendCents: number;
 }
 
-export interface PartUsage {
+interface PartUsage {
   part: Part;
   qty: number;
   costCents: number;
@@ -21,7 +21,7 @@ export interface PartUsage {
 
 type PricedLine = Omit<PartLine, 'id'>;
 
-export function calculateDrawCostCents(line: PricedLine): number {
+function calculateDrawCostCents(line: PricedLine): number {
   return line.qty * (line.unitPriceAtDrawCents ?? 0);
 }
 

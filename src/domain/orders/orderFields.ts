@@ -17,7 +17,7 @@ const checklistItemSchema = z.object({
   done: z.boolean(),
 });
 
-export const partLineFieldsSchema = z.object({
+const partLineFieldsSchema = z.object({
   partId: z.string().min(1, 'Choose a part.'),
   qty: quantitySchema,
 });
@@ -39,7 +39,7 @@ export const orderFieldsSchema = z.object({
   partLines: z.array(partLineFieldsSchema),
 });
 
-export type PartLineFields = z.infer<typeof partLineFieldsSchema>;
+type PartLineFields = z.infer<typeof partLineFieldsSchema>;
 export type OrderFields = z.infer<typeof orderFieldsSchema>;
 
 export function isResettingByDefault(type: OrderType): boolean {

@@ -22,7 +22,7 @@ export interface OrderGroup {
   orders: readonly Order[];
 }
 
-export interface OrderSection {
+interface OrderSection {
   state: OrderState;
   orderCount: number;
   groups: OrderGroup[];

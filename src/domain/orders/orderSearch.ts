@@ -2,7 +2,7 @@ import {createSearchMatcher} from '../../utils/text';
 import type {Order, Tool} from '../records';
 
 /** The tools and technicians that one word of a query occurs in. */
-export interface SearchTerm {
+interface SearchTerm {
   toolIds: ReadonlySet<string>;
   technicians: ReadonlySet<string>;
 }

@@ -1,7 +1,7 @@
 import type {DoneOrder, Order, OrderState} from '../records';
 import {rejectChange} from '../validation';
 
-export type OrderTransition = 'start' | 'complete' | 'cancel' | 'reopen';
+type OrderTransition = 'start' | 'complete' | 'cancel' | 'reopen';
 
 const SOURCE_STATES: Record<OrderTransition, OrderState[]> = {
   start: ['planned'],

@@ -16,7 +16,7 @@ export interface OrderTotal {
 export type OrderTotalsByToolId = ReadonlyMap<string, OrderTotal>;
 
 /** The orders created in one month, grouped by state. */
-export interface OrderMonth {
+interface OrderMonth {
   orders: readonly Order[];
   openOrders: Order[];
   cancelledOrders: Order[];

@@ -5,7 +5,7 @@ import type {ToolJournalsByToolId} from '../journal/toolJournal';
 import type {Acknowledgement} from '../records';
 import {parseSignalKey} from './signals';
 
-export interface AcknowledgementContext {
+interface AcknowledgementContext {
   activeWarningKeys: ReadonlySet<string>;
   toolJournals: ToolJournalsByToolId;
   highScrapPct: number;

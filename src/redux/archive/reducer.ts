@@ -11,7 +11,7 @@ import {acknowledgementsReducer} from '../signals/slice';
 import {toolsReducer} from '../tools/slice';
 import type {RootState} from '../types';
 
-export const archiveReducer: Reducer<Archive> = combineReducers({
+const archiveReducer: Reducer<Archive> = combineReducers({
   tools: toolsReducer,
   journal: journalReducer,
   orders: ordersReducer,

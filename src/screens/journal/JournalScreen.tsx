@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {Screen, ScrollContent, TabHeader} from '../../components/layout';
+import {EmptyTabScreen, Screen, TabHeader} from '../../components/layout';
 import {Button, FloatingButton, MessageCard} from '../../components/ui';
 import type {JournalFilter} from '../../domain/journal/journalList';
 import {useAppSelector} from '../../redux/hooks';
@@ -22,16 +22,14 @@ export function JournalScreen(): ReactNode {
 
   if (!hasEntries) {
     return (
-      <Screen header={<TabHeader title="Journal" />}>
-        <ScrollContent>
-          <MessageCard
-            icon="NotebookPen"
-            title="No strikes logged yet"
-            message="Log each shift’s strikes and every counter follows.">
-            <Button label="Log strikes" icon="Plus" onPress={logStrikes} />
-          </MessageCard>
-        </ScrollContent>
-      </Screen>
+      <EmptyTabScreen title="Journal">
+        <MessageCard
+          icon="NotebookPen"
+          title="No strikes logged yet"
+          message="Log each shift’s strikes and every counter follows.">
+          <Button label="Log strikes" icon="Plus" onPress={logStrikes} />
+        </MessageCard>
+      </EmptyTabScreen>
     );
   }
   return (

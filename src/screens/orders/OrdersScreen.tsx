@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {Screen, ScrollContent, TabHeader} from '../../components/layout';
+import {EmptyTabScreen, Screen, TabHeader} from '../../components/layout';
 import {
   Button,
   FloatingButton,
@@ -24,16 +24,14 @@ interface Props {
 
 function EmptyOrders({onAddOrder}: Props): ReactNode {
   return (
-    <Screen header={<TabHeader title="Orders" />}>
-      <ScrollContent>
-        <MessageCard
-          icon="Wrench"
-          title="No orders yet"
-          message="Plan a grinding, repair or inspection. Completing it updates the counter, the stock and the costs.">
-          <Button label="New order" icon="Plus" onPress={onAddOrder} />
-        </MessageCard>
-      </ScrollContent>
-    </Screen>
+    <EmptyTabScreen title="Orders">
+      <MessageCard
+        icon="Wrench"
+        title="No orders yet"
+        message="Plan a grinding, repair or inspection. Completing it updates the counter, the stock and the costs.">
+        <Button label="New order" icon="Plus" onPress={onAddOrder} />
+      </MessageCard>
+    </EmptyTabScreen>
   );
 }
 

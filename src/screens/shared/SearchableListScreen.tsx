@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
-import {List, Screen, ScrollContent, TabHeader} from '../../components/layout';
+import {EmptyTabScreen, List, Screen, TabHeader} from '../../components/layout';
 import {PickerSheet, useOpenOverlay} from '../../components/overlay';
 import {
   CountFilter,
@@ -78,11 +78,7 @@ export function SearchableListScreen<Item>({
   );
 
   if (items.length === 0) {
-    return (
-      <Screen header={<TabHeader title={title} />}>
-        <ScrollContent>{emptyState}</ScrollContent>
-      </Screen>
-    );
+    return <EmptyTabScreen title={title}>{emptyState}</EmptyTabScreen>;
   }
 
   function pickSort(): void {

@@ -1,8 +1,7 @@
 import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {ProgressBar} from '../../../components/charts/ProgressBar';
-import {Card, Stack} from '../../../components/ui';
-import {CheckboxRow} from '../../../components/ui/CheckboxRow';
+import {Card, CheckboxRow, Stack} from '../../../components/ui';
 import {countDoneSteps} from '../../../domain/orders/checklist';
 import {isEditableOrder} from '../../../domain/orders/orderStates';
 import type {ChecklistItem, Order} from '../../../domain/records';
