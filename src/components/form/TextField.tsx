@@ -48,6 +48,7 @@ export function TextField<Values extends FieldValues, Fields>({
   suggestions,
   normalizeText = trimText,
   onChangeText,
+  selectTextOnFocus = false,
   returnKeyType = 'next',
   ...inputProps
 }: TextFieldProps<Values, Fields>): ReactNode {
@@ -117,6 +118,8 @@ export function TextField<Values extends FieldValues, Fields>({
           onChangeText={changeText}
           onFocus={handleFocus}
           onBlur={handleBlur}
+          // If this stayed true, Android would select the first typed digit when a suffix resizes the input.
+          selectTextOnFocus={selectTextOnFocus && !isFocused}
           returnKeyType={returnKeyType}
           submitBehavior="submit"
           onSubmitEditing={focusNextInput}

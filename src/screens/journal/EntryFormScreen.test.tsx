@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   buildEntry,
   buildOrder,
@@ -58,6 +58,15 @@ describe('defaults', () => {
   test('gives the strikes field the focus', async () => {
     await openFormFromTool();
     expect(screen.getByLabelText('Strikes')).toHaveProp('autoFocus', true);
+  });
+
+  test('stops selecting the strikes once they have the focus, so that Android keeps the first digit', async () => {
+    await openFormFromTool();
+    fireEvent(screen.getByLabelText('Strikes'), 'focus');
+    expect(screen.getByLabelText('Strikes')).toHaveProp(
+      'selectTextOnFocus',
+      false,
+    );
   });
 
   test('suggests an earlier operator', async () => {

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
@@ -55,6 +56,10 @@ export function BudgetSheet({month}: Props): ReactNode {
   });
   const amountText = useWatch({control: form.control, name: 'amountCents'});
 
+  // On iOS `autoFocus` would not select the saved amount, and typing would append to it.
+  const {setFocus} = form;
+  useEffect(() => setFocus('amountCents'), [setFocus]);
+
   function setAmountText(text: string): void {
     form.setValue('amountCents', text, {shouldDirty: true});
   }
@@ -77,7 +82,6 @@ export function BudgetSheet({month}: Props): ReactNode {
         label="Budget"
         hint="Leave it empty for no budget."
         format={moneyFormat}
-        autoFocus
         returnKeyType="done"
         trailing={
           amountText !== '' && (
