@@ -3,6 +3,7 @@ import type {ProfilerOnRenderCallback} from 'react';
 import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';
 import {BrowserDatePicker} from './BrowserDatePicker';
+import {installPhoneApis} from './phoneApis';
 import {openPreviewStorage} from './previewStorage';
 
 declare global {
@@ -27,4 +28,5 @@ async function startPreview(): Promise<void> {
   );
 }
 
+installPhoneApis();
 startPreview();

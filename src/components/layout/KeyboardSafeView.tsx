@@ -1,8 +1,10 @@
+import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../theme';
+import {useKeyboardTop} from './useKeyboardTop';
 
 interface Props {
   children: ReactNode;
@@ -14,27 +16,29 @@ export function useBottomPadding(): number {
   return Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.md);
 }
 
-/** Fills the window, less the keyboard and the top and side insets. */
+/**
+ * Pads its content clear of the top and side insets and of the keyboard, which
+ * resizes the window on neither iOS nor edge-to-edge Android. It must start at
+ * the top of the window.
+ */
 export function KeyboardSafeView({children, style}: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const bottomPadding = useBottomPadding();
+  const [height, setHeight] = useState(0);
+  const coveredHeight = height - (useKeyboardTop() ?? height);
+  // The keyboard covers the home indicator, so it may cover that padding too.
+  const coverablePadding = useBottomPadding() - spacing.md;
+  const padding = {
+    paddingTop: Math.max(insets.top, spacing.md),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: Math.max(0, coveredHeight - coverablePadding),
+  };
   return (
-    <KeyboardAvoidingView
-      // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
-      behavior="padding"
-      // The keyboard covers the home indicator, so it may cover that padding too.
-      keyboardVerticalOffset={spacing.md - bottomPadding}
-      style={[
-        styles.view,
-        {
-          paddingTop: Math.max(insets.top, spacing.md),
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        },
-        style,
-      ]}>
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.view, padding, style]}>
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
