@@ -41,6 +41,23 @@ test('a dragged step keeps its new position after saving', async ({page}) => {
   await expect(page.getByRole('checkbox').nth(2)).toHaveText(stepText);
 });
 
+test('a step added in a scrolled form drops where it is released', async ({
+  page,
+}) => {
+  await openGrindingOrder(page);
+  await pressButtons(page, 'Edit order');
+  await getField(page, 'Technician').scrollIntoViewIfNeeded();
+  await pressButtons(page, 'Add step');
+  await getField(page, 'Step 5').fill('Oil the guides');
+
+  await dragElement(
+    getButton(page, 'Reorder step 3'),
+    getButton(page, 'Reorder step 5'),
+  );
+
+  await expect(getField(page, 'Step 5')).toHaveValue('Shim to height');
+});
+
 test('a new step takes the focus and keeps it while typing', async ({page}) => {
   await openGrindingOrder(page);
   await pressButtons(page, 'Edit order', 'Add step');

@@ -3,6 +3,7 @@ export * from './ChoiceField';
 export * from './DateField';
 export * from './datePicker';
 export * from './DatePickerSheet';
+export * from './DraggableFormList';
 export {Field} from './Field';
 export * from './FieldRow';
 export * from './FormScreen';

@@ -1,10 +1,8 @@
 import type {ReactNode} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import type {RenderItemParams} from 'react-native-draggable-flatlist';
+import {DraggableFormList} from '../../../components/form';
 import type {FormScroll} from '../../../components/form';
-import {useContentPadding} from '../../../components/layout';
 import {CardSegment, Heading, Stack} from '../../../components/ui';
 import {LIMITS} from '../../../domain/limits';
 import {AddRowButton} from './AddRowButton';
@@ -26,11 +24,6 @@ interface StepItem {
   index: number;
 }
 
-/** Without it, the drag gesture takes every touch and the form cannot scroll. */
-const DRAG_ACTIVATION_DISTANCE = 20;
-/** Stiffer than the default, because the new position is reported only once the step is at rest. */
-const DROP_SPRING = {stiffness: 500};
-
 /** The form's scroll container. A draggable list cannot be nested in another, so the steps are its items. */
 export function ChecklistScrollContent({
   form,
@@ -40,7 +33,6 @@ export function ChecklistScrollContent({
   footer,
 }: Props): ReactNode {
   const {control} = form;
-  const padding = useContentPadding();
   const {fields, append, move, remove, replace} = useFieldArray({
     control,
     name: 'checklist',
@@ -83,20 +75,13 @@ export function ChecklistScrollContent({
   }
 
   return (
-    <DraggableFlatList
-      ref={scroll.setContainer}
-      onScrollOffsetChange={scroll.setOffset}
+    <DraggableFormList
+      scroll={scroll}
       data={fields.map(({id}, index): StepItem => ({key: id, index}))}
-      keyExtractor={item => item.key}
       renderItem={renderStep}
-      onDragEnd={({from, to}) => move(from, to)}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
-      animationConfig={DROP_SPRING}
+      onMove={move}
       // Every step stays mounted, so that it can take the focus and show its error.
       initialNumToRender={LIMITS.checklistItemCount}
-      keyboardShouldPersistTaps="handled"
-      containerStyle={styles.container}
-      contentContainerStyle={padding}
       ListHeaderComponent={
         <Stack>
           {header}
@@ -130,7 +115,3 @@ export function ChecklistScrollContent({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  container: {flex: 1},
-});

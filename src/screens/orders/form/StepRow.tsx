@@ -18,6 +18,9 @@ interface Props {
   onSubmit: () => void;
 }
 
+/** Starting on press-in would race the native scroll, whose cancellation leaves the step lifted. */
+const DRAG_DELAY_MS = 120;
+
 export function StepRow({
   control,
   index,
@@ -74,7 +77,8 @@ export function StepRow({
                   label,
                 }))}
                 onAccessibilityAction={runMoveAction}
-                onPressIn={onDragStart}
+                onLongPress={onDragStart}
+                delayLongPress={DRAG_DELAY_MS}
               />
             }
             trailing={
