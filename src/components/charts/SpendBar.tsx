@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import Svg, {Rect} from 'react-native-svg';
+import {Rect} from 'react-native-svg';
 import {sizes, useTheme} from '../../theme';
+import {BarCanvas} from './BarCanvas';
 
 interface Props {
   labourCostCents?: number;
@@ -29,39 +29,33 @@ export function calculateSegmentWidths({
   };
 }
 
-/** Labour, then material, in one bar. Decorative: the text beside it states its figures. */
+/** Labour, then material, in one bar. */
 export function SpendBar(props: Props): ReactNode {
   const {colors, tones} = useTheme();
   const {labourPct, materialPct} = calculateSegmentWidths(props);
   const roundedBar = {height: sizes.bar, rx: sizes.bar / 2};
   return (
-    <View aria-hidden>
-      <Svg width="100%" height={sizes.bar}>
-        <Rect {...roundedBar} width="100%" fill={colors.track} />
-        {materialPct > 0 && (
-          <Rect
-            {...roundedBar}
-            width={`${labourPct + materialPct}%`}
-            fill={colors.chartMaterial}
-          />
-        )}
-        {labourPct > 0 && (
-          <Rect
-            {...roundedBar}
-            width={`${labourPct}%`}
-            fill={tones.brand.fill}
-          />
-        )}
-        {labourPct > 0 && materialPct > 0 && (
-          // Squares the end of the labour segment where the material segment starts.
-          <Rect
-            x={`${labourPct / 2}%`}
-            width={`${labourPct / 2}%`}
-            height={sizes.bar}
-            fill={tones.brand.fill}
-          />
-        )}
-      </Svg>
-    </View>
+    <BarCanvas height={sizes.bar}>
+      <Rect {...roundedBar} width="100%" fill={colors.track} />
+      {materialPct > 0 && (
+        <Rect
+          {...roundedBar}
+          width={`${labourPct + materialPct}%`}
+          fill={colors.chartMaterial}
+        />
+      )}
+      {labourPct > 0 && (
+        <Rect {...roundedBar} width={`${labourPct}%`} fill={tones.brand.fill} />
+      )}
+      {labourPct > 0 && materialPct > 0 && (
+        // Squares the end of the labour segment where the material segment starts.
+        <Rect
+          x={`${labourPct / 2}%`}
+          width={`${labourPct / 2}%`}
+          height={sizes.bar}
+          fill={tones.brand.fill}
+        />
+      )}
+    </BarCanvas>
   );
 }
