@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {BottomBar} from '../components/layout';
 import {Icon, Text, Touchable} from '../components/ui';
 import type {IconName} from '../components/ui';
@@ -16,11 +16,17 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Costs: 'Wallet',
 };
 
+// iOS has no trait for a tab; VoiceOver derives it from the bar's.
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({state, navigation}: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
     <BottomBar>
-      <View role="tablist" style={styles.tabs}>
+      <View
+        accessibilityRole={TAB_LIST_ROLE}
+        collapsable={false}
+        style={styles.tabs}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'brand' : 'secondary';

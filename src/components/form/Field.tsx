@@ -54,9 +54,9 @@ export function Field({
       ) : null}
       {children}
       {visibleError ? (
-        <Row gap="sm" align="flex-start">
+        <Row gap="sm" align="flex-start" aria-live="polite" collapsable={false}>
           <Icon name="CircleAlert" size={17} color="danger" />
-          <Text variant="label" color="danger" role="alert" aria-live="polite">
+          <Text variant="label" color="danger" role="alert">
             {visibleError}
           </Text>
         </Row>

@@ -8,6 +8,7 @@ import {Button, IconTile, Stack, Text} from '../ui';
 import type {ButtonProps, IconName} from '../ui';
 import {Backdrop} from './Backdrop';
 import {useCloseOverlay, useOverlayProgress} from './overlayContext';
+import {OverlayTitle} from './OverlayTitle';
 
 export interface DialogProps {
   icon: IconName;
@@ -52,9 +53,7 @@ export function Dialog({
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
             <IconTile icon={icon} tone={tone} />
-            <Text variant="header" role="heading">
-              {title}
-            </Text>
+            <OverlayTitle title={title} />
             <Text color="secondary">{message}</Text>
             {children}
           </ScrollView>

@@ -17,6 +17,7 @@ import {KeyboardSafeView, useBottomPadding} from '../layout';
 import {ButtonRow, Text} from '../ui';
 import {Backdrop} from './Backdrop';
 import {useCloseOverlay, useOverlayProgress} from './overlayContext';
+import {OverlayTitle} from './OverlayTitle';
 
 export interface SheetProps {
   title: string;
@@ -82,9 +83,7 @@ export function Sheet({
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
-              <Text variant="header" role="heading" numberOfLines={2}>
-                {title}
-              </Text>
+              <OverlayTitle title={title} maxLineCount={2} />
               {subtitle ? (
                 <Text variant="label" numberOfLines={2}>
                   {subtitle}

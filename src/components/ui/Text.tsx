@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import type {TextProps} from 'react-native';
 import {MAX_FONT_SCALE, typography, useTheme} from '../../theme';
@@ -7,6 +7,7 @@ import {getForegroundColor} from './foregroundColor';
 import type {ForegroundColor} from './foregroundColor';
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   /** Defaults to `secondary` for labels and captions, and otherwise to `primary`. */
   color?: ForegroundColor;
