@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
 import {TRANSITION_MS} from '../../theme';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {LayerContext} from './overlayContext';
 
 interface Props {
@@ -53,6 +54,7 @@ export function OverlayLayer({
         !isOpen && styles.closing,
       ]}>
       <LayerContext value={layer}>{children}</LayerContext>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import uniqueId from 'lodash/uniqueId';
-import {createContext, useCallback, useState} from 'react';
+import {createContext, Fragment, useCallback, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useRequiredContext} from '../useRequiredContext';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {Toast} from './Toast';
 import type {ToastContent} from './Toast';
 
@@ -32,7 +33,12 @@ export function ToastProvider({children}: Props): ReactNode {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast key={toast.id} {...toast.content} onHide={hideToast} />}
+      {toast && (
+        <Fragment key={toast.id}>
+          <Toast {...toast.content} onHide={hideToast} />
+          <DoubleTapGuard />
+        </Fragment>
+      )}
     </ToastContext>
   );
 }
