@@ -28,6 +28,9 @@ function measureLayout(
 }
 
 export function installPhoneApis(): void {
+  Object.assign(HTMLInputElement.prototype, {
+    setSelection: HTMLInputElement.prototype.setSelectionRange,
+  });
   Object.assign(UIManager, {measureLayout});
   Object.assign(Keyboard, {metrics: () => undefined});
   Object.assign(AccessibilityInfo, {sendAccessibilityEvent: () => {}});

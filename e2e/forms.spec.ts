@@ -1,6 +1,7 @@
 import {
   chooseOption,
   fillFields,
+  getButton,
   getField,
   openTab,
   pressButtons,
@@ -54,5 +55,36 @@ test.describe('the tool picker', () => {
       deltaY: 200,
     });
     await expect(page.getByRole('dialog')).toBeHidden();
+  });
+});
+
+test.describe('a budget of 12,000.00', () => {
+  test.beforeEach(async ({page}) => {
+    await page.goto('/');
+    await openTab(page, 'Costs');
+    await pressButtons(page, /^Budget/);
+    await expect(getField(page, 'Budget')).toHaveValue('12000.00');
+  });
+
+  test('is replaced by typing', async ({page}) => {
+    await page.keyboard.type('1.234,5');
+    await pressButtons(page, 'Save budget');
+    await expect(getButton(page, 'Budget: €1,234.50')).toBeVisible();
+  });
+
+  test('becomes 1,200.00 if its last four characters are deleted', async ({
+    page,
+  }) => {
+    for (const key of [
+      'End',
+      'Backspace',
+      'Backspace',
+      'Backspace',
+      'Backspace',
+    ]) {
+      await page.keyboard.press(key);
+    }
+    await pressButtons(page, 'Save budget');
+    await expect(getButton(page, 'Budget: €1,200.00')).toBeVisible();
   });
 });

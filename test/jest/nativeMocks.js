@@ -10,3 +10,6 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
 }));
+
+// The preset's TextInput mock lacks this method.
+require('react-native').TextInput.prototype.setSelection = jest.fn();

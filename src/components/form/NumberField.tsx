@@ -21,11 +21,21 @@ export function NumberField<Values extends FieldValues, Fields>({
     const value = readNumberText(format, text);
     return value === null ? text.trim() : format.formatValue(value);
   }
+
+  /** Deleting digits from "50,000.00" would leave "50,00", which reads as 50. */
+  function removeGrouping(text: string): string {
+    const value = readNumberText(format, text);
+    return value === null
+      ? text
+      : format.formatValue(value).replaceAll(',', '');
+  }
+
   return (
     <TextField
       inputMode={format.inputMode}
       suffix={format.unit}
       selectTextOnFocus
+      getEditableText={removeGrouping}
       normalizeText={reformatText}
       {...textFieldProps}
     />

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import type {FieldValues} from 'react-hook-form';
@@ -11,6 +11,7 @@ import {Field} from './Field';
 import type {FieldProps} from './fieldProps';
 import {FormViewportContext} from './formViewportContext';
 import {SuggestionChips} from './SuggestionChips';
+import {useFocusNextInput} from './useFocusNextInput';
 import {useFrameStyle} from './useFrameStyle';
 
 export interface TextFieldProps<Values extends FieldValues, Fields>
@@ -26,6 +27,8 @@ export interface TextFieldProps<Values extends FieldValues, Fields>
   leading?: ReactNode;
   trailing?: ReactNode;
   suggestions?: readonly string[];
+  /** Returns what a focused input shows for a value that the user has not just typed. */
+  getEditableText?: (text: string) => string;
   /** Rewrites the text when the input loses the focus. */
   normalizeText?: (text: string) => string;
 }
@@ -46,6 +49,7 @@ export function TextField<Values extends FieldValues, Fields>({
   leading,
   trailing,
   suggestions,
+  getEditableText,
   normalizeText = trimText,
   onChangeText,
   selectTextOnFocus = false,
@@ -53,27 +57,40 @@ export function TextField<Values extends FieldValues, Fields>({
   ...inputProps
 }: TextFieldProps<Values, Fields>): ReactNode {
   const {field, fieldState} = useController({control, name});
-  const {inputRefs, activeFieldRef, setActiveFieldRef} =
+  const {activeFieldRef, setActiveFieldRef} =
     useRequiredContext(FormViewportContext);
   const fieldRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const frameStyle = useFrameStyle({isInvalid: fieldState.invalid, isFocused});
+  const [typedText, setTypedText] = useState<string>();
+  const focusNextInput = useFocusNextInput(inputRef);
+  const hasNext = returnKeyType === 'next';
+  const visibleText: string =
+    getEditableText && isFocused && field.value !== typedText
+      ? getEditableText(field.value)
+      : field.value;
 
+  // The native `selectTextOnFocus` acts before the editable text is shown, ignores
+  // `autoFocus` on iOS, and on Android selects again when a suffix resizes the input.
+  const selectAllText = useEffectEvent(() =>
+    inputRef.current?.setSelection(0, visibleText.length),
+  );
   useEffect(() => {
-    inputRefs.add(inputRef);
-    return () => {
-      inputRefs.delete(inputRef);
-    };
-  }, [inputRefs]);
+    if (isFocused && selectTextOnFocus) {
+      selectAllText();
+    }
+  }, [isFocused, selectTextOnFocus]);
 
   function changeText(text: string): void {
+    setTypedText(text);
     field.onChange(text);
     onChangeText?.(text);
   }
 
   function handleFocus(): void {
     setIsFocused(true);
+    setTypedText(undefined);
     setActiveFieldRef(fieldRef);
   }
 
@@ -86,16 +103,6 @@ export function TextField<Values extends FieldValues, Fields>({
     // A field that is left blank shows its error only on Save.
     if (text !== '') {
       field.onBlur();
-    }
-  }
-
-  function focusNextInput(): void {
-    const orderedRefs = [...inputRefs];
-    const nextInput = orderedRefs[orderedRefs.indexOf(inputRef) + 1]?.current;
-    if (returnKeyType === 'next' && nextInput) {
-      nextInput.focus();
-    } else {
-      inputRef.current?.blur();
     }
   }
 
@@ -114,15 +121,13 @@ export function TextField<Values extends FieldValues, Fields>({
             field.ref(input);
           }}
           aria-label={label}
-          value={field.value}
+          value={visibleText}
           onChangeText={changeText}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          // If this stayed true, Android would select the first typed digit when a suffix resizes the input.
-          selectTextOnFocus={selectTextOnFocus && !isFocused}
           returnKeyType={returnKeyType}
-          submitBehavior="submit"
-          onSubmitEditing={focusNextInput}
+          submitBehavior={hasNext ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={hasNext ? focusNextInput : undefined}
           {...inputProps}
         />
         {suffix ? (
@@ -148,5 +153,5 @@ export function TextField<Values extends FieldValues, Fields>({
 }
 
 const styles = StyleSheet.create({
-  suffix: {maxWidth: '44%'},
+  suffix: {maxWidth: '48%'},
 });

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import type {NumberFormat} from './numberFormats';
 
-interface NumberTextOptions {
+interface NumberTextOptions<Value> {
   /** The value of a blank field. */
-  blankValue?: number | null;
+  blankValue?: Value;
   /** The error for a blank field that has no `blankValue`. */
   requiredMessage?: string;
 }
@@ -12,7 +12,7 @@ interface NumberTextOptions {
 export function createNumberTextSchema<Value>(
   {parseText}: NumberFormat,
   valueSchema: z.ZodType<Value>,
-  {blankValue, requiredMessage}: NumberTextOptions,
+  {blankValue, requiredMessage}: NumberTextOptions<NoInfer<Value>>,
 ): z.ZodType<Value, string> {
   return z
     .string()

@@ -52,6 +52,14 @@ test.each([
   expect(listStrikes()).toEqual(expected);
 });
 
+test('logs strikes for the tool that it is filtered to', async () => {
+  await openJournal();
+  await pressButtons('All tools');
+  await chooseOption('T2');
+  await pressButtons('Log strikes');
+  expect(screen.getByLabelText('Tool: T2')).toBeOnTheScreen();
+});
+
 test('offers to clear filters that match nothing', async () => {
   await openJournal();
   await pressButtons('All shifts');

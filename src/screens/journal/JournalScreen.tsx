@@ -4,8 +4,10 @@ import type {ReactNode} from 'react';
 import {EmptyTabScreen, Screen, TabHeader} from '../../components/layout';
 import {Button, FloatingButton, MessageCard} from '../../components/ui';
 import type {JournalFilter} from '../../domain/journal/journalList';
+import {isActiveTool} from '../../domain/tools/toolRules';
 import {useAppSelector} from '../../redux/hooks';
 import {selectJournalMonths} from '../../redux/journal/selectors';
+import {selectTool} from '../../redux/tools/selectors';
 import {NoMatchCard} from '../shared/NoMatchCard';
 import {JournalFilterBar} from './components/JournalFilterBar';
 import {JournalList} from './components/JournalList';
@@ -18,7 +20,12 @@ export function JournalScreen(): ReactNode {
     state => selectJournalMonths(state).length > 0,
   );
   const [filter, setFilter] = useState(NO_FILTER);
-  const logStrikes = (): void => navigation.navigate('EntryForm', {});
+  const filterTool = useAppSelector(state =>
+    selectTool(state, filter.toolId ?? ''),
+  );
+  const toolId =
+    filterTool && isActiveTool(filterTool) ? filterTool.id : undefined;
+  const logStrikes = (): void => navigation.navigate('EntryForm', {toolId});
 
   if (!hasEntries) {
     return (

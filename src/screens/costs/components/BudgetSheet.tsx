@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
@@ -21,6 +20,7 @@ import {useAppSelector} from '../../../redux/hooks';
 import {selectCurrency} from '../../../redux/settings/selectors';
 import {formatMonth} from '../../../utils/dateFormat';
 import {formatAmount, formatCurrency} from '../../../utils/numberFormat';
+import {joinDetails} from '../../../utils/text';
 
 interface Props {
   month: Month;
@@ -51,14 +51,13 @@ export function BudgetSheet({month}: Props): ReactNode {
     createCommand: ({amountCents}) => setBudget(month, amountCents),
     createToast: ({amountCents}) => ({
       title: amountCents === null ? 'Budget cleared' : 'Budget saved',
-      message: monthLabel,
+      message: joinDetails(
+        monthLabel,
+        amountCents !== null && formatCurrency(amountCents, currency),
+      ),
     }),
   });
   const amountText = useWatch({control: form.control, name: 'amountCents'});
-
-  // On iOS `autoFocus` would not select the saved amount, and typing would append to it.
-  const {setFocus} = form;
-  useEffect(() => setFocus('amountCents'), [setFocus]);
 
   function setAmountText(text: string): void {
     form.setValue('amountCents', text, {shouldDirty: true});
@@ -82,6 +81,7 @@ export function BudgetSheet({month}: Props): ReactNode {
         label="Budget"
         hint="Leave it empty for no budget."
         format={moneyFormat}
+        autoFocus
         returnKeyType="done"
         trailing={
           amountText !== '' && (

@@ -27,6 +27,10 @@ interface Props {
   savedEntry?: JournalEntry;
 }
 
+function readCount(text: string): number {
+  return readNumberText(INTEGER_FORMAT, text) ?? 0;
+}
+
 export function CountsSection({form, savedEntry}: Props): ReactNode {
   const {control} = form;
   const openOverlay = useOpenOverlay();
@@ -39,10 +43,13 @@ export function CountsSection({form, savedEntry}: Props): ReactNode {
     selectToolFigures(state, toolField.value),
   );
   const tool = figures?.tool;
-  const [strikes = 0, goodParts = 0, scrap = 0] = useWatch({
+  const [strikesText, goodPartsText, scrapText] = useWatch({
     control,
     name: ['strikes', 'goodParts', 'scrap'],
-  }).map(text => readNumberText(INTEGER_FORMAT, text) ?? 0);
+  });
+  const strikes = readCount(strikesText);
+  const goodParts = readCount(goodPartsText || automaticGoodParts.placeholder);
+  const scrap = readCount(scrapText);
 
   function selectTool(toolId: string): void {
     toolField.onChange(toolId);
@@ -100,9 +107,9 @@ export function CountsSection({form, savedEntry}: Props): ReactNode {
           control={control}
           name="goodParts"
           label="Good parts"
-          placeholder="0"
+          placeholder={automaticGoodParts.placeholder}
           suffix={automaticGoodParts.isAutomatic ? 'auto' : undefined}
-          onChangeText={automaticGoodParts.stopUpdating}
+          onChangeText={automaticGoodParts.handleEdit}
         />
         <NumberField
           control={control}

@@ -10,8 +10,10 @@ interface AutomaticGoodParts {
   isAutomatic: boolean;
   /** To be called after the tool, strikes or scrap has changed. */
   updateValue: () => void;
-  /** To be called when the user edits the field. */
-  stopUpdating: () => void;
+  /** To be called when the user edits the field. Clearing it makes it automatic again. */
+  handleEdit: (text: string) => void;
+  /** The automatic value, for a blank field. */
+  placeholder: string;
 }
 
 /** Keeps good parts at strikes × cavities − scrap until the user types another number. */
@@ -41,6 +43,7 @@ export function useAutomaticGoodParts({
         setValue('goodParts', getDefaultText(), {shouldDirty: true});
       }
     },
-    stopUpdating: () => setIsAutomatic(false),
+    handleEdit: text => setIsAutomatic(text.trim() === ''),
+    placeholder: getDefaultText() || '0',
   };
 }

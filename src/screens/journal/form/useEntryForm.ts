@@ -15,7 +15,7 @@ import type {Command} from '../../../redux/types';
 import {createId} from '../../../utils/id';
 import {describeEntry} from '../useDeleteEntry';
 import {
-  entryFormSchema,
+  createEntryFormSchema,
   getNewEntryValues,
   getSavedEntryValues,
 } from './entryFormValues';
@@ -44,7 +44,7 @@ export function useEntryForm(
   }
 
   return useRecordForm({
-    schema: entryFormSchema,
+    schema: createEntryFormSchema(toolsById),
     defaultValues: savedEntry
       ? getSavedEntryValues(savedEntry)
       : getNewEntryValues({

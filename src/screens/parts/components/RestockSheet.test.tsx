@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {TODAY} from '../../../../test/support/clock';
 import {renderApp} from '../../../../test/support/renderApp';
 import {addTestPart} from '../../../../test/support/setupCommands';
@@ -18,6 +18,13 @@ async function openRestockSheet() {
   await pressButtons('Restock Punch');
   return app;
 }
+
+test('the stepper changes a quantity that has the focus', async () => {
+  await openRestockSheet();
+  fireEvent(screen.getByLabelText('Quantity'), 'focus');
+  await pressButtons('Increase Quantity');
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('2');
+});
 
 describe('saving', () => {
   test('stores a purchase dated today at a price typed as 15,65', async () => {
