@@ -56,8 +56,32 @@ test.describe('a swiped row', () => {
     await expect(getButton(page, ROW_NAME)).toBeVisible();
   });
 
+  test('closes on a tap', async ({page}) => {
+    await pressButtons(page, 'Hide actions');
+    await expect(getButton(page, 'Delete')).toBeHidden();
+  });
+
   test('closes when another row is swiped', async ({page}) => {
     await swipeElement(getButton(page, /^WZ-2210/), {deltaX: -160});
     await expect(page.getByRole('button', {name: 'Delete'})).toHaveCount(1);
   });
+});
+
+test('a vertical drag on a row scrolls the journal', async ({page}) => {
+  await page.goto('/');
+  await openTab(page, 'Journal');
+  await swipeElement(getButton(page, /^WZ-0412/), {deltaY: -300});
+  await expect(page.getByRole('heading', {name: 'Today'})).not.toBeInViewport();
+});
+
+test('a mouse drag reveals the actions of a row', async ({page}) => {
+  await page.goto('/');
+  await openTab(page, 'Journal');
+  const row = getButton(page, /^WZ-0412/);
+  await row.hover();
+  await page.mouse.down();
+  await page.mouse.move(30, (await row.boundingBox()).y + 32, {steps: 10});
+  await page.mouse.up();
+  await pressButtons(page, 'Edit');
+  await expect(getButton(page, 'Tool: WZ-0412')).toBeVisible();
 });

@@ -1,15 +1,14 @@
-import {useRef, useState} from 'react';
-import type {ReactNode, RefObject} from 'react';
-import {View} from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import type {SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import type {SharedValue} from 'react-native-reanimated';
 import {createStylesHook, spacing} from '../../theme';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useRowSwipe} from './useRowSwipe';
+import type {OpenRowRef} from './useRowSwipe';
 
 interface SwipeAction {
   label: string;
@@ -17,9 +16,6 @@ interface SwipeAction {
   isDestructive?: boolean;
   onPress: () => void;
 }
-
-/** Shared by the rows of one list, so that opening a row closes the previous one. */
-export type OpenRowRef = RefObject<RefObject<SwipeableMethods | null> | null>;
 
 interface Props {
   accessibilityLabel: string;
@@ -29,34 +25,9 @@ interface Props {
   children: ReactNode;
 }
 
-interface ActionTrayProps {
-  width: number;
-  translation: SharedValue<number>;
-  children: ReactNode;
-}
-
 const ACTION_WIDTH = 72;
 
-/** Slides in beside the row, because a translucent row would show buttons that lay beneath it. */
-function ActionTray({
-  width,
-  translation,
-  children,
-}: ActionTrayProps): ReactNode {
-  const styles = useStyles();
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: width + translation.get()}],
-  }));
-  return (
-    <View style={{width}}>
-      <Animated.View style={[styles.tray, slideStyle]}>
-        {children}
-      </Animated.View>
-    </View>
-  );
-}
-
-/** A row that reveals `actions` on a swipe to the left, and offers them to screen readers. */
+/** A row that reveals `actions` on a swipe to the left, and offers them to screen readers. Its parent must clip it. */
 export function SwipeRow({
   accessibilityLabel,
   actions,
@@ -65,16 +36,14 @@ export function SwipeRow({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const rowRef = useRef<SwipeableMethods>(null);
-  const [isRevealed, setIsRevealed] = useState(false);
-
-  function revealActions(): void {
-    if (openRowRef.current !== rowRef) {
-      openRowRef.current?.current?.close();
-      openRowRef.current = rowRef;
-    }
-    setIsRevealed(true);
-  }
+  const trayWidth = actions.length * ACTION_WIDTH;
+  const {gesture, translateX, isRevealed, closeRow} = useRowSwipe(
+    trayWidth,
+    openRowRef,
+  );
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: translateX.get()}],
+  }));
 
   function renderAction({
     label,
@@ -83,10 +52,7 @@ export function SwipeRow({
     onPress: runAction,
   }: SwipeAction): ReactNode {
     const handlePress = (): void => {
-      // A destructive action unmounts the row, and closing would then update a dropped gesture.
-      if (!isDestructive) {
-        rowRef.current?.close();
-      }
+      closeRow();
       runAction();
     };
     return (
@@ -103,37 +69,48 @@ export function SwipeRow({
   }
 
   return (
-    <ReanimatedSwipeable
-      ref={rowRef}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={revealActions}
-      onSwipeableClose={() => setIsRevealed(false)}
-      renderRightActions={(_progress, translation) => (
-        <ActionTray
-          width={actions.length * ACTION_WIDTH}
-          translation={translation}>
-          {isRevealed && actions.map(renderAction)}
-        </ActionTray>
-      )}>
-      <Touchable
-        aria-label={accessibilityLabel}
-        accessibilityActions={actions.map(({label}) => ({name: label, label}))}
-        onAccessibilityAction={event =>
-          actions
-            .find(({label}) => label === event.nativeEvent.actionName)
-            ?.onPress()
-        }
-        onPress={isRevealed ? undefined : onPress}
-        style={styles.row}>
-        {children}
-      </Touchable>
-    </ReanimatedSwipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false}>
+        <Animated.View
+          style={[styles.row, {marginRight: -trayWidth}, slideStyle]}>
+          <Touchable
+            aria-label={accessibilityLabel}
+            accessibilityActions={actions.map(({label}) => ({
+              name: label,
+              label,
+            }))}
+            onAccessibilityAction={event =>
+              actions
+                .find(({label}) => label === event.nativeEvent.actionName)
+                ?.onPress()
+            }
+            onPress={isRevealed ? undefined : onPress}
+            style={styles.content}>
+            {children}
+          </Touchable>
+          {isRevealed && (
+            <Touchable
+              aria-label="Hide actions"
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <View style={[styles.row, {width: trayWidth}]}>
+            {isRevealed && actions.map(renderAction)}
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  row: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
-  tray: {flex: 1, flexDirection: 'row'},
+  content: {
+    flex: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  row: {flexDirection: 'row'},
   action: {
     alignItems: 'center',
     gap: spacing.xxs,

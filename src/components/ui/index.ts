@@ -32,3 +32,4 @@ export * from './Text';
 export * from './TextButton';
 export * from './Touchable';
 export * from './ValueRow';
+export type {OpenRowRef} from './useRowSwipe';
