@@ -2,10 +2,10 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Line, Polygon, Polyline} from 'react-native-svg';
-import {HISTORY_DAY_COUNT} from '../../domain/tools/serviceHistory';
 import type {ServiceHistory} from '../../domain/tools/serviceHistory';
 import type {ToolFigures} from '../../domain/tools/toolFigures';
 import {useTheme} from '../../theme';
+import {formatDate} from '../../utils/dateFormat';
 import {formatCount, formatInteger} from '../../utils/numberFormat';
 import {Row, Text} from '../ui';
 import {
@@ -33,7 +33,7 @@ export function ServiceHistoryChart({history, figures}: Props): ReactNode {
   const {line, resets, today, projection, intervalY, warningY, axisLabels} =
     layOutServiceHistory(history, figures, width);
   const summary =
-    `In the last ${HISTORY_DAY_COUNT} days the count was restarted ${formatCount(history.services.length, 'time')}. ` +
+    `Since ${formatDate(history.range.startDate)} the count was restarted ${formatCount(history.services.length, 'time')}. ` +
     `It is now at ${formatInteger(figures.intervalUsePct)}% of the interval.`;
   const limitLine = {x1: 0, x2: width, strokeDasharray: [3, 4]};
   const countLine = {

@@ -47,6 +47,7 @@ test('ends the projection at the interval if service is near', async () => {
 test('omits the label of a reset that would overlap "Today"', async () => {
   const {axisLabels} = await layOutTool(
     {},
+    addJournalEntry('E1', buildEntry({date: '2026-01-05'})),
     addOrder('O1', buildOrder()),
     completeOrder('O1'),
   );

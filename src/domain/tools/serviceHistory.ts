@@ -2,13 +2,19 @@ import findLast from 'lodash/findLast';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import {getTrailingRange, isInRange, listDates} from '../dates';
+import {
+  addDays,
+  getTrailingRange,
+  isInRange,
+  listDates,
+  toLocalDate,
+} from '../dates';
 import type {DateRange, LocalDate} from '../dates';
 import {isResettingService} from '../orders/orderStates';
 import type {DoneOrder, JournalEntry, Order, Tool} from '../records';
 import {getSinceServiceBase, isCountedSinceService} from './counters';
 
-export const HISTORY_DAY_COUNT = 90;
+const HISTORY_DAY_COUNT = 90;
 
 export interface HistoryPoint {
   date: LocalDate;
@@ -62,17 +68,41 @@ function listCyclePoints(
   return points;
 }
 
-/** Traces the since-service count over the last 90 days. `entries` and `orders` are the tool's own. */
+/** The last 90 days, but no earlier than the day before the tool's first record: nothing is known of that time. */
+function getHistoryRange(
+  tool: Tool,
+  recordDates: LocalDate[],
+  today: LocalDate,
+): DateRange {
+  const firstDate = recordDates.reduce(
+    (left, right) => (left < right ? left : right),
+    toLocalDate(tool.createdAt),
+  );
+  const fullRange = getTrailingRange(today, HISTORY_DAY_COUNT);
+  const startDate = addDays(firstDate, -1);
+  return isInRange(startDate, fullRange)
+    ? {startDate, endDate: today}
+    : fullRange;
+}
+
+/** Traces the since-service count over time. `entries` and `orders` are the tool's own. */
 export function calculateServiceHistory(
   tool: Tool,
   entries: readonly JournalEntry[],
   orders: readonly Order[],
   today: LocalDate,
 ): ServiceHistory {
-  const range = getTrailingRange(today, HISTORY_DAY_COUNT);
   const allServices = sortBy(
     orders.filter(isResettingService),
     order => order.completedAt,
+  );
+  const range = getHistoryRange(
+    tool,
+    [
+      ...entries.map(entry => entry.date),
+      ...allServices.map(order => order.completionDate),
+    ],
+    today,
   );
   const services = allServices.filter(order =>
     isInRange(order.completionDate, range),

@@ -206,3 +206,17 @@ describe('selectServiceHistory on 30 June for a since-service base of 5,000', ()
     expect(services.map(({id}) => id)).toEqual(['O2', 'O1']);
   });
 });
+
+test('the service history of a new tool starts the day before its first record', async () => {
+  const store = await createTestStore([
+    addTestTool('T1'),
+    addTestEntry('E1', {date: '2027-01-10'}),
+  ]);
+
+  const {range} = store.select(
+    selectServiceHistory,
+    store.select(selectTool, 'T1'),
+  );
+
+  expect(range.startDate).toBe('2027-01-09');
+});

@@ -10,11 +10,11 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
-import {HISTORY_DAY_COUNT} from '../../../domain/tools/serviceHistory';
 import type {ToolFigures} from '../../../domain/tools/toolFigures';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectServiceHistory} from '../../../redux/tools/figureSelectors';
 import {spacing} from '../../../theme';
+import {formatDayAndMonth} from '../../../utils/dateFormat';
 import {CountBreakdownSheet} from './CountBreakdownSheet';
 
 interface Props {
@@ -29,7 +29,7 @@ export function ServiceHistoryCard({figures}: Props): ReactNode {
   return (
     <Card
       title="Service history"
-      caption={`${HISTORY_DAY_COUNT} days`}
+      caption={`Since ${formatDayAndMonth(history.range.startDate)}`}
       style={{paddingBottom: spacing.xxs}}>
       <ServiceHistoryChart history={history} figures={figures} />
       <Stack gap="xxs">
