@@ -8,6 +8,7 @@ import {
   openTab,
   pickLocalTime,
   pressButtons,
+  toggleSwitch,
 } from '../../../test/support/userActions';
 import {addOrder} from '../../redux/orders/commands';
 import {addTool} from '../../redux/tools/commands';
@@ -182,12 +183,23 @@ describe('a saved tool', () => {
     expect(screen.getByLabelText('Lifetime strikes: 7,000')).toBeOnTheScreen();
   });
 
-  test('has its open orders cancelled when it is scrapped in the form', async () => {
-    await openToolDetail(SAVED_TOOL, addOrder('O1', buildOrder()));
-    await pressButtons('Edit tool');
-    await chooseOption('Scrapped');
-    await pressButtons('Save tool');
-    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  describe('that is scrapped in the form', () => {
+    beforeEach(async () => {
+      await openToolDetail(SAVED_TOOL, addOrder('O1', buildOrder()));
+      await pressButtons('Edit tool');
+      await chooseOption('Scrapped');
+    });
+
+    test('keeps its open orders by default', async () => {
+      await pressButtons('Save tool');
+      expect(screen.getByText('Planned')).toBeOnTheScreen();
+    });
+
+    test('has its open orders cancelled on request', async () => {
+      await toggleSwitch('Cancel 1 open order');
+      await pressButtons('Save tool');
+      expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    });
   });
 
   test('is duplicated with its details but without its base values', async () => {

@@ -29,10 +29,8 @@ export function ToolFormScreen({
   const savedTool = tools.find(tool => tool.id === params.toolId);
   const template = tools.find(tool => tool.id === params.duplicateOfId);
   const [toolId] = useState(() => params.toolId ?? createId());
-  // Orders that were kept when the tool was scrapped stay open unless the user asks.
-  const [shouldCancelOpenOrders, setShouldCancelOpenOrders] = useState(
-    savedTool?.status !== 'scrapped',
-  );
+  // Off by default: cancelling is final, and the switch can be below the visible part of the form.
+  const [shouldCancelOpenOrders, setShouldCancelOpenOrders] = useState(false);
 
   const form = useRecordForm({
     schema: toolFormSchema,
