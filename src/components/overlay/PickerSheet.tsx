@@ -34,6 +34,8 @@ interface Props<Value> {
   onSelect: (value: Value) => void;
   /** Adds a search input. */
   searchPlaceholder?: string;
+  /** A button for an option that the list lacks. */
+  footer?: ReactNode;
 }
 
 /** A virtualised list of options. Choosing one closes the sheet. */
@@ -43,6 +45,7 @@ export function PickerSheet<Value extends string | null>({
   selectedValue,
   onSelect,
   searchPlaceholder,
+  footer,
 }: Props<Value>): ReactNode {
   const closeOverlay = useCloseOverlay();
   const [query, setQuery] = useState('');
@@ -80,7 +83,10 @@ export function PickerSheet<Value extends string | null>({
   }
 
   return (
-    <Sheet title={title} isFullHeight={searchPlaceholder !== undefined}>
+    <Sheet
+      title={title}
+      footer={footer}
+      isFullHeight={searchPlaceholder !== undefined}>
       {searchPlaceholder !== undefined && (
         <Row style={styles.search}>
           <SearchInput

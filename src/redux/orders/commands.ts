@@ -46,12 +46,12 @@ import type {Command, RootState} from '../types';
 import {selectOrder} from './selectors';
 import {orderDeleted, orderSaved} from './slice';
 
-interface StartOrderOptions {
+interface TransitionOptions {
   /** Changes the tool's status in the same commit. */
   nextToolStatus?: ToolStatus;
 }
 
-interface CompleteOrderOptions extends StartOrderOptions {
+interface CompleteOrderOptions extends TransitionOptions {
   /** Defaults to the instant at which the command runs. */
   completedAt?: Timestamp;
   allowNegativeStock?: boolean;
@@ -117,7 +117,7 @@ export function toggleChecklistItem(orderId: string, itemId: string): Command {
 
 export function startOrder(
   id: string,
-  {nextToolStatus}: StartOrderOptions = {},
+  {nextToolStatus}: TransitionOptions = {},
 ): Command {
   return commitChange(state => {
     const order = requireOrder(state, id);
@@ -162,10 +162,17 @@ export function completeOrder(
   });
 }
 
-export function cancelOrder(id: string): Command {
-  return commitChange(state => [
-    orderSaved(markCancelled(requireOrder(state, id))),
-  ]);
+export function cancelOrder(
+  id: string,
+  {nextToolStatus}: TransitionOptions = {},
+): Command {
+  return commitChange(state => {
+    const order = requireOrder(state, id);
+    return [
+      orderSaved(markCancelled(order)),
+      ...planToolStatus(state, order, nextToolStatus),
+    ];
+  });
 }
 
 export function reopenOrder(id: string): Command {

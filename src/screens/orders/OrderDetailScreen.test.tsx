@@ -149,6 +149,14 @@ describe('starting', () => {
 });
 
 describe('cancelling', () => {
+  test('a started order puts its tool back in operation', async () => {
+    const app = await openOrder(startOrder('O1', {nextToolStatus: 'service'}));
+    await pressButtons('Cancel order', 'Cancel order');
+    expect((await app.readStoredArchive()).tools).toMatchObject([
+      {status: 'operating'},
+    ]);
+  });
+
   test('says that it is final', async () => {
     await openOrder();
     await pressButtons('Cancel order');

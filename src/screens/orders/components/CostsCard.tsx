@@ -41,7 +41,7 @@ export function CostsCard({order, caption, onPartPress}: Props): ReactNode {
           `${formatInteger(line.qty)} ${QUANTITY_LABELS[order.state]}`,
           `${formatInteger(part.stock)} in stock`,
         )}
-        subtitleColor={isShort ? 'danger' : undefined}
+        subtitleColor={isShort || part.stock < 0 ? 'danger' : undefined}
         value={formatMoney(estimateLineCostCents(line, part))}
         onPress={onPartPress && (() => onPartPress(part.id))}
       />

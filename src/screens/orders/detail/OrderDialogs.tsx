@@ -39,6 +39,10 @@ export function StartOrderDialog({order, tool}: OrderProps): ReactNode {
 }
 
 export function CancelOrderDialog({order, tool}: OrderProps): ReactNode {
+  const canResumeOperation =
+    order.state === 'inProgress' && tool.status === 'service';
+  const [shouldResumeOperation, setShouldResumeOperation] =
+    useState(canResumeOperation);
   return (
     <CommandDialog
       icon="Ban"
@@ -48,9 +52,18 @@ export function CancelOrderDialog({order, tool}: OrderProps): ReactNode {
       confirmLabel="Cancel order"
       cancelLabel="Keep order"
       isDestructive
-      command={cancelOrder(order.id)}
-      successToast={createOrderToast('Order cancelled', {order, tool})}
-    />
+      command={cancelOrder(order.id, {
+        nextToolStatus: shouldResumeOperation ? 'operating' : undefined,
+      })}
+      successToast={createOrderToast('Order cancelled', {order, tool})}>
+      {canResumeOperation && (
+        <SwitchRow
+          label="Put the tool back in operation"
+          value={shouldResumeOperation}
+          onChange={setShouldResumeOperation}
+        />
+      )}
+    </CommandDialog>
   );
 }
 

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
 import type {Timestamp} from '../../../domain/dates';
 
 const REFRESH_INTERVAL_MS = 10_000;
@@ -7,11 +8,13 @@ const REFRESH_INTERVAL_MS = 10_000;
 export function useCurrentTime(): Timestamp {
   const [time, setTime] = useState(() => new Date());
   useEffect(() => {
-    const intervalId = setInterval(
-      () => setTime(new Date()),
-      REFRESH_INTERVAL_MS,
-    );
-    return () => clearInterval(intervalId);
+    const refreshTime = (): void => setTime(new Date());
+    const intervalId = setInterval(refreshTime, REFRESH_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', refreshTime);
+    return () => {
+      clearInterval(intervalId);
+      subscription.remove();
+    };
   }, []);
   return time.toISOString();
 }

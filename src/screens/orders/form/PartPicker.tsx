@@ -6,6 +6,7 @@ import {
   useCloseOverlay,
 } from '../../../components/overlay';
 import type {PickerOption} from '../../../components/overlay';
+import {Button} from '../../../components/ui';
 import {getStockStatus} from '../../../domain/parts/stock';
 import type {Part} from '../../../domain/records';
 import {useAppSelector} from '../../../redux/hooks';
@@ -31,7 +32,7 @@ function createPartOption(part: Part): PickerOption<string> {
   };
 }
 
-/** Offers the parts that are not discontinued, or to add one if there is none. */
+/** Offers the parts that are not discontinued, and to add one. */
 export function PartPicker({onSelect}: Props): ReactNode {
   const navigation = useNavigation();
   const closeOverlay = useCloseOverlay();
@@ -48,6 +49,15 @@ export function PartPicker({onSelect}: Props): ReactNode {
       searchPlaceholder="Search name, article or location"
       options={parts.map(createPartOption)}
       onSelect={onSelect}
+      footer={
+        <Button
+          label="New part"
+          icon="Plus"
+          variant="secondary"
+          grow={1}
+          onPress={openPartForm}
+        />
+      }
     />
   ) : (
     <Dialog
