@@ -1,6 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import type {JournalEntry} from '../../domain/records';
 import {compareStrings, listDistinctTexts} from '../../utils/text';
 import type {RootState} from '../types';
@@ -9,29 +10,28 @@ import {selectJournalMonths} from './selectors';
 /** Suggestions come from the newest months that have entries. */
 const SUGGESTION_MONTH_COUNT = 3;
 
-function sortLastLoggedFirst(entries: readonly JournalEntry[]): JournalEntry[] {
-  return [...entries].sort((left, right) =>
-    compareStrings(right.createdAt, left.createdAt),
+/** Returns the last logged entry for each value of `field`. */
+function listLastLoggedBy(
+  entries: readonly JournalEntry[],
+  field: 'toolId' | 'operator',
+): JournalEntry[] {
+  return Object.values(groupBy(entries, field)).flatMap(
+    group => maxBy(group, entry => entry.createdAt) ?? [],
   );
 }
 
-/** Returns a month's last logged entry of each tool and of each operator. */
 const listLastLoggedOnce = weakMapMemoize(
-  (entries: readonly JournalEntry[]) => {
-    const sortedEntries = sortLastLoggedFirst(entries);
-    return [
-      ...uniqBy(sortedEntries, entry => entry.toolId),
-      ...uniqBy(sortedEntries, entry => entry.operator),
-    ];
-  },
+  (entries: readonly JournalEntry[]) => [
+    ...listLastLoggedBy(entries, 'toolId'),
+    ...listLastLoggedBy(entries, 'operator'),
+  ],
 );
 
 const selectLastLoggedEntries = createSelector([selectJournalMonths], months =>
-  sortLastLoggedFirst(
-    months
-      .slice(0, SUGGESTION_MONTH_COUNT)
-      .flatMap(({entries}) => listLastLoggedOnce(entries)),
-  ),
+  months
+    .slice(0, SUGGESTION_MONTH_COUNT)
+    .flatMap(({entries}) => listLastLoggedOnce(entries))
+    .sort((left, right) => compareStrings(right.createdAt, left.createdAt)),
 );
 
 export const selectLastLoggedEntry = (

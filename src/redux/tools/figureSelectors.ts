@@ -1,4 +1,4 @@
-import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {areToolJournalsEqual} from '../../domain/journal/toolJournal';
 import {ZERO_ORDER_TOTAL} from '../../domain/orders/orderSummary';
@@ -30,16 +30,28 @@ function areInputsEqual(
   );
 }
 
-// One cache per tool record: a save recalculates, and re-renders, only the tools whose records it changed.
-const getFiguresCalculator = weakMapMemoize((_tool: Tool) =>
-  lruMemoize(calculateToolFigures, areInputsEqual),
-);
+const figuresCache = new WeakMap<
+  Tool,
+  {inputs: ToolFigureInputs; figures: ToolFigures}
+>();
+
+/** A save recalculates, and re-renders, only the tools whose own records it changed. */
+function getToolFigures(inputs: ToolFigureInputs): ToolFigures {
+  const cached = figuresCache.get(inputs.tool);
+  const figures =
+    cached && areInputsEqual(cached.inputs, inputs)
+      ? cached.figures
+      : calculateToolFigures(inputs);
+  // Equal inputs are stored too, so that the next comparison ends at a shared reference.
+  figuresCache.set(inputs.tool, {inputs, figures});
+  return figures;
+}
 
 export const selectAllToolFigures = createSelector(
   [selectTools, selectToolJournals, selectOrderTotalsByToolId, selectToday],
   (tools, journals, orderTotals, today): ToolFigures[] =>
     tools.map(tool =>
-      getFiguresCalculator(tool)({
+      getToolFigures({
         tool,
         journal: journals.get(tool.id),
         orderTotal: orderTotals.get(tool.id) ?? ZERO_ORDER_TOTAL,
