@@ -20,7 +20,7 @@ export type RootStackParamList = {
   ToolForm: {toolId?: string; duplicateOfId?: string; shouldReturn?: boolean};
   ToolJournal: {toolId: string};
   ToolOrders: {toolId: string};
-  EntryForm: {entryId?: string; toolId?: string};
+  EntryForm: {entryId?: string; entryMonth?: Month; toolId?: string};
   OrderDetail: {orderId: string};
   OrderForm: {orderId?: string; toolId?: string; type?: OrderType};
   PartDetail: {partId: string};

@@ -64,11 +64,15 @@ export function areToolJournalsEqual(
   left: ToolJournal | undefined,
   right: ToolJournal | undefined,
 ): boolean {
-  if (left === right || !left || !right) {
-    return left === right;
+  while (left && right && left !== right) {
+    if (
+      left.latest !== right.latest &&
+      !areRowsIdentical(left.latest.entries, right.latest.entries)
+    ) {
+      return false;
+    }
+    left = left.earlier;
+    right = right.earlier;
   }
-  return (
-    areRowsIdentical(left.latest.entries, right.latest.entries) &&
-    areToolJournalsEqual(left.earlier, right.earlier)
-  );
+  return left === right;
 }

@@ -1,4 +1,5 @@
 import {getMonth} from '../../domain/dates';
+import type {Month} from '../../domain/dates';
 import {
   applyEntryChanges,
   createJournalEntry,
@@ -14,18 +15,25 @@ import {
 import {commitChange} from '../commit';
 import {selectTool, selectToolsById} from '../tools/selectors';
 import type {Command, RootState} from '../types';
-import {selectJournal, selectJournalEntry} from './selectors';
+import {selectEntryInMonth, selectJournalEntry} from './selectors';
 import {entryDeleted, entrySaved} from './slice';
+
+interface LookupOptions {
+  /** The month of the entry's saved date, which spares a search of the journal. */
+  expectedMonth?: Month;
+}
 
 /** A repeated command has the same date, so only that month is searched. */
 function assertNotInJournal(state: RootState, entry: JournalEntry): void {
-  assertUnusedId(
-    selectJournal(state)[getMonth(entry.date)]?.find(({id}) => id === entry.id),
-  );
+  assertUnusedId(selectEntryInMonth(state, entry.id, getMonth(entry.date)));
 }
 
-function requireEntry(state: RootState, id: string): JournalEntry {
-  return requireRecord(selectJournalEntry(state, id), 'entry');
+function requireEntry(
+  state: RootState,
+  id: string,
+  {expectedMonth}: LookupOptions,
+): JournalEntry {
+  return requireRecord(selectJournalEntry(state, id, expectedMonth), 'entry');
 }
 
 export function addJournalEntry(id: string, input: EntryFields): Command {
@@ -39,9 +47,10 @@ export function addJournalEntry(id: string, input: EntryFields): Command {
 export function updateJournalEntry(
   id: string,
   changes: Partial<EntryFields>,
+  options: LookupOptions = {},
 ): Command {
   return commitChange((state, clock) => {
-    const savedEntry = requireEntry(state, id);
+    const savedEntry = requireEntry(state, id, options);
     const entry = applyEntryChanges(
       savedEntry,
       changes,
@@ -55,8 +64,13 @@ export function updateJournalEntry(
   });
 }
 
-export function deleteJournalEntry(id: string): Command {
-  return commitChange(state => [entryDeleted(requireEntry(state, id))]);
+export function deleteJournalEntry(
+  id: string,
+  options: LookupOptions = {},
+): Command {
+  return commitChange(state => [
+    entryDeleted(requireEntry(state, id, options)),
+  ]);
 }
 
 /** Undoes a deletion. `entry` returns as it was, with its `createdAt`. */

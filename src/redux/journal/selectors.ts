@@ -1,4 +1,5 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import type {Month} from '../../domain/dates';
 import {
   getMonthEntries,
   summarizeJournalMonth,
@@ -15,7 +16,7 @@ const NO_JOURNALS: ToolJournalsByToolId = new Map();
 const summarizeMonthOnce = weakMapMemoize(summarizeJournalMonth);
 const addMonthOnce = weakMapMemoize(addJournalMonth);
 
-export const selectJournal = (state: RootState): MonthlyTable<JournalEntry> =>
+const selectJournal = (state: RootState): MonthlyTable<JournalEntry> =>
   state.archive.journal;
 
 /** Newest first. Only a month whose array has changed is summarised again. */
@@ -33,10 +34,21 @@ export const selectToolJournals = createSelector(
     ),
 );
 
-export const selectJournalEntry = createSelector(
-  [selectJournal, (_state: RootState, entryId: string) => entryId],
-  (journal, entryId) => findMonthlyRow(journal, entryId),
-);
+export const selectEntryInMonth = (
+  state: RootState,
+  entryId: string,
+  month: Month,
+): JournalEntry | undefined =>
+  selectJournal(state)[month]?.find(({id}) => id === entryId);
+
+/** Searches the whole journal only if the entry is not in `expectedMonth`. */
+export const selectJournalEntry = (
+  state: RootState,
+  entryId: string,
+  expectedMonth: Month = '',
+): JournalEntry | undefined =>
+  selectEntryInMonth(state, entryId, expectedMonth) ??
+  findMonthlyRow(selectJournal(state), entryId);
 
 /** All entries of one tool, in no particular order. */
 export const selectToolEntries = createSelector(

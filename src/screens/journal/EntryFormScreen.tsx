@@ -89,9 +89,9 @@ function SavedEntryForm({entry}: {entry: JournalEntry}): ReactNode {
 export function EntryFormScreen({
   route,
 }: StackScreenProps<'EntryForm'>): ReactNode {
-  const {entryId, toolId} = route.params;
+  const {entryId, entryMonth, toolId} = route.params;
   const entry = useAppSelector(state =>
-    entryId ? selectJournalEntry(state, entryId) : undefined,
+    entryId ? selectJournalEntry(state, entryId, entryMonth) : undefined,
   );
   const hasAssignableTool = useAppSelector(selectHasAssignableTool);
 

@@ -81,6 +81,17 @@ test('opens the edit form from the swipe action', async () => {
   expect(screen.getByLabelText('Strikes')).toHaveDisplayValue('100');
 });
 
+test('closes only the form after an entry is moved to another month', async () => {
+  await openJournal();
+  await openTab('Tools');
+  await pressButtons('T1', '31 Dec 2026');
+  await chooseOption('Yesterday');
+  await pressButtons('Save entry');
+  expect(screen.getByRole('button', {name: 'Yesterday'})).toHaveTextContent(
+    /400/,
+  );
+});
+
 test('deletes an entry from the swipe action', async () => {
   await openJournal();
   await runAccessibilityAction(FIRST_ROW, 'Delete');

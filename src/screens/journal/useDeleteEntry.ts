@@ -1,4 +1,5 @@
 import {useShowToast} from '../../components/overlay';
+import {getMonth} from '../../domain/dates';
 import type {JournalEntry} from '../../domain/records';
 import {createFailureToast, useRunCommand} from '../../hooks/useRunCommand';
 import {useAppDispatch} from '../../redux/hooks';
@@ -40,10 +41,13 @@ export function useDeleteEntry(): (
       );
     }
 
-    runCommand(deleteJournalEntry(entry.id), {
-      title: 'Entry deleted',
-      message,
-      action: undoAction,
-    });
+    runCommand(
+      deleteJournalEntry(entry.id, {expectedMonth: getMonth(entry.date)}),
+      {
+        title: 'Entry deleted',
+        message,
+        action: undoAction,
+      },
+    );
   };
 }

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {CardSegment, SwipeRow} from '../../../components/ui';
 import type {OpenRowRef} from '../../../components/ui';
+import {getMonth} from '../../../domain/dates';
 import type {JournalEntry} from '../../../domain/records';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectTool} from '../../../redux/tools/selectors';
@@ -30,7 +31,10 @@ export const JournalRow = memo(
       `${formatInteger(entry.goodParts)} good`,
     );
     const editEntry = (): void =>
-      navigation.navigate('EntryForm', {entryId: entry.id});
+      navigation.navigate('EntryForm', {
+        entryId: entry.id,
+        entryMonth: getMonth(entry.date),
+      });
 
     return (
       <CardSegment isFirst={isFirst} isLast={isLast} hasPadding={false}>

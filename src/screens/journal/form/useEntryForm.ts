@@ -1,3 +1,4 @@
+import {getMonth} from '../../../domain/dates';
 import {validateJournalEntry} from '../../../domain/journal/entryRules';
 import type {EntryFields} from '../../../domain/journal/entryRules';
 import type {JournalEntry} from '../../../domain/records';
@@ -39,7 +40,9 @@ export function useEntryForm(
       isBeforeServiceOffered(input.date, lastService, savedEntry);
     const fields = {...input, isBeforeService};
     return savedEntry
-      ? updateJournalEntry(savedEntry.id, fields)
+      ? updateJournalEntry(savedEntry.id, fields, {
+          expectedMonth: getMonth(savedEntry.date),
+        })
       : addJournalEntry(createId(), fields);
   }
 

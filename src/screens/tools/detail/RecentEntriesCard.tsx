@@ -7,6 +7,7 @@ import {
   TextButton,
   Touchable,
 } from '../../../components/ui';
+import {getMonth} from '../../../domain/dates';
 import {useCurrentDate} from '../../../hooks/useCurrentDate';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectLatestToolEntries} from '../../../redux/journal/listSelectors';
@@ -50,7 +51,10 @@ export function RecentEntriesCard({toolId, entryCount}: Props): ReactNode {
           <Touchable
             key={entry.id}
             onPress={() =>
-              navigation.navigate('EntryForm', {entryId: entry.id})
+              navigation.navigate('EntryForm', {
+                entryId: entry.id,
+                entryMonth: getMonth(entry.date),
+              })
             }>
             <EntrySummary
               entry={entry}
