@@ -15,11 +15,11 @@ export interface OrderTotal {
 
 export type OrderTotalsByToolId = ReadonlyMap<string, OrderTotal>;
 
-/** The orders created in one month, grouped by state. */
+/** The orders created in one month, with their groups and totals. */
 interface OrderMonth {
   orders: readonly Order[];
   openOrders: Order[];
-  cancelledOrders: Order[];
+  totalsByToolId: OrderTotalsByToolId;
   doneOrdersByCompletionMonth: MonthlyTable<DoneOrder>;
 }
 
@@ -37,43 +37,61 @@ export const ORDER_STATES: readonly OrderState[] = [
   'cancelled',
 ];
 
+function getLaterService(
+  left: DoneOrder | null,
+  right: DoneOrder | null,
+): DoneOrder | null {
+  return !left || (right && right.completedAt > left.completedAt)
+    ? right
+    : left;
+}
+
+function addOrderTotals(
+  left: OrderTotal | undefined,
+  right: OrderTotal,
+): OrderTotal {
+  if (!left) {
+    return right;
+  }
+  return {
+    orderCount: left.orderCount + right.orderCount,
+    costCents: left.costCents + right.costCents,
+    lastService: getLaterService(left.lastService, right.lastService),
+  };
+}
+
+function sumOrdersByToolId(orders: readonly Order[]): OrderTotalsByToolId {
+  const totals = new Map<string, OrderTotal>();
+  for (const order of orders) {
+    const total = {
+      orderCount: 1,
+      costCents: isDoneOrder(order) ? calculateSpend([order]).spendCents : 0,
+      lastService: isResettingService(order) ? order : null,
+    };
+    totals.set(order.toolId, addOrderTotals(totals.get(order.toolId), total));
+  }
+  return totals;
+}
+
 export function summarizeOrderMonth(orders: readonly Order[]): OrderMonth {
   return {
     orders,
     openOrders: orders.filter(isOpenOrder),
-    cancelledOrders: orders.filter(order => order.state === 'cancelled'),
+    totalsByToolId: sumOrdersByToolId(orders),
     doneOrdersByCompletionMonth: groupBy(orders.filter(isDoneOrder), order =>
       getMonth(order.completionDate),
     ),
   };
 }
 
-function addOrderToTotal(
-  {orderCount, costCents, lastService}: OrderTotal,
-  order: Order,
-): OrderTotal {
-  const isLatestService =
-    isResettingService(order) &&
-    (lastService === null || order.completedAt > lastService.completedAt);
-  return {
-    orderCount: orderCount + 1,
-    costCents:
-      costCents + (isDoneOrder(order) ? calculateSpend([order]).spendCents : 0),
-    lastService: isLatestService ? order : lastService,
-  };
-}
-
 export function addOrderMonth(
   totals: OrderTotalsByToolId,
-  {orders}: OrderMonth,
+  {totalsByToolId}: OrderMonth,
 ): OrderTotalsByToolId {
   const nextTotals = new Map(totals);
-  for (const order of orders) {
-    nextTotals.set(
-      order.toolId,
-      addOrderToTotal(nextTotals.get(order.toolId) ?? ZERO_ORDER_TOTAL, order),
-    );
-  }
+  totalsByToolId.forEach((total, toolId) => {
+    nextTotals.set(toolId, addOrderTotals(totals.get(toolId), total));
+  });
   return nextTotals;
 }
 
