@@ -11,6 +11,8 @@ interface Props {
   tone: Tone;
   title?: string;
   message?: string;
+  /** Continues `message` on the line of `title`. */
+  isInline?: boolean;
   icon?: IconName;
 }
 
@@ -26,9 +28,20 @@ export function Notice({
   tone,
   title,
   message,
+  isInline = false,
   icon = DEFAULT_ICONS[tone],
 }: Props): ReactNode {
   const {tones} = useTheme();
+  const titleText = title ? (
+    <Text variant="strongLabel" color={tone}>
+      {title}
+    </Text>
+  ) : null;
+  const messageText = message ? (
+    <Text variant="label" color={tone}>
+      {message}
+    </Text>
+  ) : null;
   return (
     <Row
       accessible
@@ -37,16 +50,16 @@ export function Notice({
       style={[styles.notice, {backgroundColor: tones[tone].tint}]}>
       <Icon name={icon} size={18} color={tone} />
       <Stack gap="none" fill>
-        {title ? (
-          <Text variant="strongLabel" color={tone}>
-            {title}
-          </Text>
-        ) : null}
-        {message ? (
+        {isInline ? (
           <Text variant="label" color={tone}>
-            {message}
+            {titleText} {messageText}
           </Text>
-        ) : null}
+        ) : (
+          <>
+            {titleText}
+            {messageText}
+          </>
+        )}
       </Stack>
     </Row>
   );

@@ -38,6 +38,7 @@ export function DueNotice({figures}: Props): ReactNode {
   if (!isActiveTool(tool)) {
     return (
       <Notice
+        isInline
         tone="neutral"
         icon="Archive"
         title="This tool is scrapped."
@@ -51,11 +52,17 @@ export function DueNotice({figures}: Props): ReactNode {
         ? 'It has reached its interval.'
         : `It is ${formatCount(-remainingStrikes, 'strike')} over its interval.`;
     return (
-      <Notice tone="danger" title="Service is overdue." message={message} />
+      <Notice
+        isInline
+        tone="danger"
+        title="Service is overdue."
+        message={message}
+      />
     );
   }
   return (
     <Notice
+      isInline
       tone={SERVICE_STATUS_TONES[serviceStatus]}
       title={`${formatCount(remainingStrikes, 'strike')} left.`}
       message={describeEstimate(figures, today)}
