@@ -53,3 +53,11 @@ test('a double tap on Acknowledge leaves the next warning open', async ({
     getButton(page, 'Acknowledge: High scrap on WZ-1530'),
   ).toBeVisible();
 });
+
+test('a double tap on New order does not save the form that opens', async ({
+  page,
+}) => {
+  await pressButtons(page, /WZ-2210/);
+  await doubleTapButton(page, 'New order', 'Save order');
+  await expect(page.getByRole('heading', {name: 'New order'})).toBeVisible();
+});

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useFormState} from 'react-hook-form';
 import type {Control, FieldValues} from 'react-hook-form';
 import {Screen, ScrollContent, StackHeader} from '../layout';
-import {useOpenOverlay} from '../overlay';
+import {DoubleTapGuard, useOpenOverlay} from '../overlay';
 import {DiscardDialog} from './DiscardDialog';
 import {FormViewport} from './FormViewport';
 import {useFormScroll} from './useFormScroll';
@@ -45,24 +45,27 @@ export function FormScreen<Values extends FieldValues, Fields>({
   });
 
   return (
-    <Screen
-      header={
-        <StackHeader isForm title={title} subtitle={subtitle}>
-          {actions}
-        </StackHeader>
-      }
-      footer={footer}>
-      <FormViewport submitCount={submitCount} scrollBy={scroll.scrollBy}>
-        {typeof children === 'function' ? (
-          children(scroll)
-        ) : (
-          <ScrollContent
-            ref={scroll.setContainer}
-            onScroll={scroll.handleScroll}>
-            {children}
-          </ScrollContent>
-        )}
-      </FormViewport>
-    </Screen>
+    <>
+      <Screen
+        header={
+          <StackHeader isForm title={title} subtitle={subtitle}>
+            {actions}
+          </StackHeader>
+        }
+        footer={footer}>
+        <FormViewport submitCount={submitCount} scrollBy={scroll.scrollBy}>
+          {typeof children === 'function' ? (
+            children(scroll)
+          ) : (
+            <ScrollContent
+              ref={scroll.setContainer}
+              onScroll={scroll.handleScroll}>
+              {children}
+            </ScrollContent>
+          )}
+        </FormViewport>
+      </Screen>
+      <DoubleTapGuard />
+    </>
   );
 }

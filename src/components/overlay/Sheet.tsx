@@ -54,7 +54,7 @@ export function Sheet({
     onUpdate: event => dragOffset.set(Math.max(0, event.translationY)),
     onDeactivate: event => {
       dragOffset.set(withTiming(0, {duration: TRANSITION_MS}));
-      if (event.translationY > DISMISS_DISTANCE) {
+      if (!event.canceled && event.translationY > DISMISS_DISTANCE) {
         dismissSheet();
       }
     },

@@ -1,4 +1,5 @@
 export * from './Dialog';
+export * from './DoubleTapGuard';
 export * from './MenuSheet';
 export {useCloseOverlay, useOpenOverlay} from './overlayContext';
 export * from './OverlayProvider';
