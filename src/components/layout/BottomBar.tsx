@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {contentWidthStyle, createStylesHook, radii} from '../../theme';
-import {useBottomPadding} from './KeyboardSafeView';
+import {useBottomPadding} from './useBottomPadding';
 
 interface Props {
   children: ReactNode;

@@ -4,16 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../theme';
+import {useBottomPadding} from './useBottomPadding';
 import {useKeyboardTop} from './useKeyboardTop';
 
 interface Props {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
-}
-
-/** Returns the padding that keeps a bar or sheet clear of the home indicator. */
-export function useBottomPadding(): number {
-  return Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.md);
 }
 
 /**

@@ -2,7 +2,7 @@ import type {ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import type {ScrollViewProps, ViewStyle} from 'react-native';
 import {radii, spacing} from '../../theme';
-import {useBottomPadding} from './KeyboardSafeView';
+import {useBottomPadding} from './useBottomPadding';
 
 interface Props extends Pick<ScrollViewProps, 'children' | 'onScroll'> {
   ref?: Ref<ScrollView>;

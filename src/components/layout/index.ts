@@ -9,4 +9,5 @@ export * from './ScrollContent';
 export * from './SectionHeading';
 export * from './StackHeader';
 export * from './TabHeader';
+export * from './useBottomPadding';
 export * from './useIsNarrowWindow';

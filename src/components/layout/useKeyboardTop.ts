@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
 import type {KeyboardEvent} from 'react-native';
 
 /**
@@ -17,13 +17,15 @@ export function useKeyboardTop(): number | undefined {
       setKeyboardTop(top);
     }
     // Android sends no "will" events.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
     const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, event =>
+      Keyboard.addListener('keyboardWillShow', event =>
         updateKeyboardTop(event, event.endCoordinates.screenY),
       ),
       Keyboard.addListener('keyboardWillHide', event =>
         updateKeyboardTop(event),
+      ),
+      Keyboard.addListener('keyboardDidShow', event =>
+        setKeyboardTop(event.endCoordinates.screenY),
       ),
       Keyboard.addListener('keyboardDidHide', () => setKeyboardTop(undefined)),
     ];
