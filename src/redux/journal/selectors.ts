@@ -41,14 +41,22 @@ export const selectEntryInMonth = (
 ): JournalEntry | undefined =>
   selectJournal(state)[month]?.find(({id}) => id === entryId);
 
+const selectEntryInAnyMonth = createSelector(
+  [selectJournal, (_state: RootState, entryId: string) => entryId],
+  (journal, entryId) => findMonthlyRow(journal, entryId),
+);
+
 /** Searches the whole journal only if the entry is not in `expectedMonth`. */
-export const selectJournalEntry = (
+export function selectJournalEntry(
   state: RootState,
   entryId: string,
-  expectedMonth: Month = '',
-): JournalEntry | undefined =>
-  selectEntryInMonth(state, entryId, expectedMonth) ??
-  findMonthlyRow(selectJournal(state), entryId);
+  expectedMonth?: Month,
+): JournalEntry | undefined {
+  const entry = expectedMonth
+    ? selectEntryInMonth(state, entryId, expectedMonth)
+    : undefined;
+  return entry ?? selectEntryInAnyMonth(state, entryId);
+}
 
 /** All entries of one tool, in no particular order. */
 export const selectToolEntries = createSelector(
