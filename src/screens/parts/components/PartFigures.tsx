@@ -40,7 +40,7 @@ function Figure({
 export function PartFigures({part, children}: Props): ReactNode {
   const formatMoney = useFormatMoney();
   return (
-    <Row gap="xs" wrap>
+    <Row gap="none" wrap>
       <Figure
         label="In stock"
         value={formatInteger(part.stock)}
@@ -55,7 +55,7 @@ export function PartFigures({part, children}: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figure: {minWidth: '20%', maxWidth: '100%', paddingRight: spacing.sm},
+  figure: {minWidth: '19%', maxWidth: '100%', paddingRight: spacing.sm},
   // One line height for both text sizes keeps the labels level.
   value: {lineHeight: typography.figure.lineHeight},
   action: {marginLeft: 'auto'},
