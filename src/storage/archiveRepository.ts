@@ -16,7 +16,7 @@ import {ArchiveLoadError} from './loadError';
 export interface ArchiveRepository {
   /** Never writes. Rejects unless the whole archive was read. */
   load(): Promise<Archive>;
-  /** Stores the whole change or, if it rejects, none of it. */
+  /** Stores the whole change or none of it. */
   save(archive: Archive): Promise<void>;
   erase(): Promise<void>;
 }

@@ -22,9 +22,9 @@ export function StepperField<Values extends FieldValues, Fields>({
   const {control, name, label} = fieldProps;
   const {field} = useController({control, name});
 
-  function addStep(step: number): void {
+  function incrementValue(delta: number): void {
     const value = readNumberText(INTEGER_FORMAT, field.value) ?? 0;
-    field.onChange(INTEGER_FORMAT.formatValue(clamp(value + step, 1, max)));
+    field.onChange(INTEGER_FORMAT.formatValue(clamp(value + delta, 1, max)));
   }
 
   return (
@@ -35,7 +35,7 @@ export function StepperField<Values extends FieldValues, Fields>({
           side="leading"
           icon="Minus"
           label={`Decrease ${label}`}
-          onPress={() => addStep(-1)}
+          onPress={() => incrementValue(-1)}
         />
       }
       trailing={
@@ -43,7 +43,7 @@ export function StepperField<Values extends FieldValues, Fields>({
           side="trailing"
           icon="Plus"
           label={`Increase ${label}`}
-          onPress={() => addStep(1)}
+          onPress={() => incrementValue(1)}
         />
       }
       {...fieldProps}

@@ -27,7 +27,7 @@ export interface TextFieldProps<Values extends FieldValues, Fields>
   leading?: ReactNode;
   trailing?: ReactNode;
   suggestions?: readonly string[];
-  /** Returns what a focused input shows for a value that the user has not just typed. */
+  /** Converts the form's value to the text shown while focused, until the user types. */
   getEditableText?: (text: string) => string;
   /** Rewrites the text when the input loses the focus. */
   normalizeText?: (text: string) => string;

@@ -6,7 +6,7 @@ import type {IconName} from './icons';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export type ButtonVariant =
+type ButtonVariant =
   'primary' | 'secondary' | 'neutral' | 'destructive' | 'destructiveSecondary';
 
 export interface ButtonProps {

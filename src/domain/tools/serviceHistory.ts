@@ -16,7 +16,7 @@ import {getSinceServiceBase, isCountedSinceService} from './counters';
 
 const HISTORY_DAY_COUNT = 90;
 
-export interface HistoryPoint {
+interface HistoryPoint {
   date: LocalDate;
   sinceServiceStrikes: number;
 }

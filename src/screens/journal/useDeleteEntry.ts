@@ -7,16 +7,7 @@ import {
   deleteJournalEntry,
   restoreJournalEntry,
 } from '../../redux/journal/commands';
-import {formatCount} from '../../utils/numberFormat';
-import {joinDetails} from '../../utils/text';
-
-/** "WZ-0877 · 8,500 strikes". */
-export function describeEntry(
-  toolNumber: string | undefined,
-  strikes: number,
-): string {
-  return joinDetails(toolNumber, formatCount(strikes, 'strike'));
-}
+import {describeEntry} from './entryLabels';
 
 /** Returns a function that deletes an entry at once and offers Undo. */
 export function useDeleteEntry(): (

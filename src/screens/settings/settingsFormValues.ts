@@ -25,7 +25,7 @@ export const settingsFormSchema = settingsSchema.extend({
   ),
 });
 
-export type SettingsFormValues = z.input<typeof settingsFormSchema>;
+type SettingsFormValues = z.input<typeof settingsFormSchema>;
 export type SettingsForm = RecordForm<SettingsFormValues, Settings>;
 
 export function getSettingsValues(settings: Settings): SettingsFormValues {

@@ -9,7 +9,8 @@ import {useAppSelector} from '../../../redux/hooks';
 import {selectTool} from '../../../redux/tools/selectors';
 import {formatInteger} from '../../../utils/numberFormat';
 import {joinDetails} from '../../../utils/text';
-import {describeEntry, useDeleteEntry} from '../useDeleteEntry';
+import {describeEntry} from '../entryLabels';
+import {useDeleteEntry} from '../useDeleteEntry';
 import {EntrySummary} from './EntrySummary';
 
 interface Props {
@@ -28,7 +29,7 @@ export const JournalRow = memo(
     );
     const subtitle = joinDetails(
       entry.operator,
-      `${formatInteger(entry.goodParts)} good`,
+      `${formatInteger(entry.goodParts)}\u00A0good`,
     );
     const editEntry = (): void =>
       navigation.navigate('EntryForm', {

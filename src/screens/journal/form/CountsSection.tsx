@@ -51,7 +51,7 @@ export function CountsSection({form, savedEntry}: Props): ReactNode {
   const goodParts = readCount(goodPartsText || automaticGoodParts.placeholder);
   const scrap = readCount(scrapText);
 
-  function selectTool(toolId: string): void {
+  function handleToolSelect(toolId: string): void {
     toolField.onChange(toolId);
     automaticGoodParts.updateValue();
     form.setFocus('strikes');
@@ -61,7 +61,7 @@ export function CountsSection({form, savedEntry}: Props): ReactNode {
     openOverlay(
       <ToolPickerSheet
         selectedToolId={toolField.value}
-        onSelect={selectTool}
+        onSelect={handleToolSelect}
       />,
     );
   }

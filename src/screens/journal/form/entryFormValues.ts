@@ -24,7 +24,7 @@ const typedFieldsSchema = entryFieldsSchema.extend({
   scrap: createNumberTextSchema(INTEGER_FORMAT, shape.scrap, {blankValue: 0}),
 });
 
-export type EntryFormValues = z.input<typeof typedFieldsSchema>;
+type EntryFormValues = z.input<typeof typedFieldsSchema>;
 export type EntryForm = RecordForm<EntryFormValues, EntryFields>;
 
 /** Blank good parts stands for its automatic value. */

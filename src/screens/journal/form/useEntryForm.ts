@@ -14,7 +14,7 @@ import {selectOrderTotalsByToolId} from '../../../redux/orders/selectors';
 import {selectToolsById} from '../../../redux/tools/selectors';
 import type {Command} from '../../../redux/types';
 import {createId} from '../../../utils/id';
-import {describeEntry} from '../useDeleteEntry';
+import {describeEntry} from '../entryLabels';
 import {
   createEntryFormSchema,
   getNewEntryValues,

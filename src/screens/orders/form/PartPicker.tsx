@@ -32,7 +32,7 @@ function createPartOption(part: Part): PickerOption<string> {
   };
 }
 
-/** Offers the parts that are not discontinued, and to add one. */
+/** Lists the parts that are not discontinued, with a button that opens the part form. */
 export function PartPicker({onSelect}: Props): ReactNode {
   const navigation = useNavigation();
   const closeOverlay = useCloseOverlay();

@@ -39,7 +39,7 @@ export function PartsSection({form, savedLines}: Props): ReactNode {
   });
 
   /** A part that has a line already gets one more piece on it. */
-  function addPiece(partId: string): void {
+  function addOrIncrementLine(partId: string): void {
     const existingLine = lines.find(line => line.partId === partId);
     if (existingLine) {
       form.setValue(
@@ -67,7 +67,9 @@ export function PartsSection({form, savedLines}: Props): ReactNode {
         rowName="part"
         rowCount={lines.length}
         maxRowCount={LIMITS.partLineCount}
-        onPress={() => openOverlay(<PartPicker onSelect={addPiece} />)}
+        onPress={() =>
+          openOverlay(<PartPicker onSelect={addOrIncrementLine} />)
+        }
       />
       <CostTotals labourCostCents={labourCostCents} partLines={lines} />
     </Card>

@@ -32,7 +32,7 @@ export const toolFormSchema = toolFieldsSchema.extend({
   ),
 });
 
-export type ToolFormValues = z.input<typeof toolFormSchema>;
+type ToolFormValues = z.input<typeof toolFormSchema>;
 export type ToolForm = RecordForm<ToolFormValues, ToolFields>;
 
 const NEW_TOOL_VALUES: ToolFormValues = {
