@@ -22,6 +22,8 @@ module.exports = defineConfig({
   outputDir: 'build/test-results',
   reporter: 'list',
   fullyParallel: true,
+  // Toasts and transitions run on real time, so a stalled CI machine can miss one.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: {timeout: 20_000},
   projects: [

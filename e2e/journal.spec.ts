@@ -20,7 +20,8 @@ test('a new tool and its strikes are still there after a reload', async ({
   });
   await pressButtons(page, 'Save tool', 'Log strikes');
   await fillFields(page, {Strikes: '6000'});
-  await pressButtons(page, 'Save entry', /^Entry saved/);
+  await pressButtons(page, 'Save entry');
+  await page.getByText('Entry saved').waitFor();
 
   await page.reload();
   await pressButtons(page, /WZ-1/);
@@ -44,7 +45,8 @@ test.describe('a swiped row', () => {
   });
 
   test('stays deleted after a reload', async ({page}) => {
-    await pressButtons(page, 'Delete', /^Entry deleted/);
+    await pressButtons(page, 'Delete');
+    await page.getByText('Entry deleted').waitFor();
     await page.reload();
     await openTab(page, 'Journal');
     await getButton(page, /^WZ-2210/).waitFor();
