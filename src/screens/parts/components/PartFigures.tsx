@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowWindow} from '../../../components/layout';
 import {Row, Text} from '../../../components/ui';
 import type {Stat} from '../../../components/ui';
 import {getPartStatus} from '../../../domain/parts/partStatus';
@@ -22,12 +23,13 @@ function Figure({
   color,
   variant = 'strong',
 }: Stat & {variant?: TextVariant}): ReactNode {
+  const isNarrow = useIsNarrowWindow();
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={styles.figure}>
+      style={[styles.figure, !isNarrow && styles.column]}>
       <Text variant="caption">{label}</Text>
       <Text variant={variant} color={color} style={styles.value}>
         {value}
@@ -55,7 +57,8 @@ export function PartFigures({part, children}: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figure: {minWidth: '19%', maxWidth: '100%', paddingRight: spacing.sm},
+  column: {minWidth: '23%'},
+  figure: {maxWidth: '100%', paddingRight: spacing.sm},
   // One line height for both text sizes keeps the labels level.
   value: {lineHeight: typography.figure.lineHeight},
   action: {marginLeft: 'auto'},
