@@ -115,17 +115,25 @@ export function toggleChecklistItem(orderId: string, itemId: string): Command {
   ]);
 }
 
-export function startOrder(
+function commitTransition(
   id: string,
-  {nextToolStatus}: TransitionOptions = {},
+  applyTransition: (order: Order) => Order,
+  {nextToolStatus}: TransitionOptions,
 ): Command {
   return commitChange(state => {
     const order = requireOrder(state, id);
     return [
-      orderSaved(markStarted(order)),
+      orderSaved(applyTransition(order)),
       ...planToolStatus(state, order, nextToolStatus),
     ];
   });
+}
+
+export function startOrder(
+  id: string,
+  options: TransitionOptions = {},
+): Command {
+  return commitTransition(id, markStarted, options);
 }
 
 export function completeOrder(
@@ -164,15 +172,9 @@ export function completeOrder(
 
 export function cancelOrder(
   id: string,
-  {nextToolStatus}: TransitionOptions = {},
+  options: TransitionOptions = {},
 ): Command {
-  return commitChange(state => {
-    const order = requireOrder(state, id);
-    return [
-      orderSaved(markCancelled(order)),
-      ...planToolStatus(state, order, nextToolStatus),
-    ];
-  });
+  return commitTransition(id, markCancelled, options);
 }
 
 export function reopenOrder(id: string): Command {
