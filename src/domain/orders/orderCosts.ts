@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import {compareNaturally} from '../../utils/text';
+import {compareByName} from '../parts/stock';
 import type {DoneOrder, Order, Part, PartLine} from '../records';
 import {getReferencedRow} from '../tables';
 import type {RowsById} from '../tables';
@@ -72,6 +72,6 @@ export function listPartUsage(
     .sort(
       (left, right) =>
         right.costCents - left.costCents ||
-        compareNaturally(left.part.name, right.part.name),
+        compareByName(left.part, right.part),
     );
 }

@@ -20,9 +20,13 @@ export function getStockStatus(part: Part): StockStatus {
   return part.stock <= part.reorderPoint ? 'low' : 'sufficient';
 }
 
+export function compareByName(left: Part, right: Part): number {
+  return compareNaturally(left.name, right.name);
+}
+
 /** Fewest pieces first; ties by name. */
 export function compareByStock(left: Part, right: Part): number {
-  return left.stock - right.stock || compareNaturally(left.name, right.name);
+  return left.stock - right.stock || compareByName(left, right);
 }
 
 export function applyStockChange({part, qty}: StockChange): Part {

@@ -3,7 +3,8 @@ import type {MonthlyCosts} from '../costs/monthlyCosts';
 import type {Month} from '../dates';
 import {isScrapHigh} from '../journal/scrap';
 import type {PartCounts} from '../journal/scrap';
-import {compareByStock, getStockStatus} from '../parts/stock';
+import {getPartStatus} from '../parts/partStatus';
+import {compareByStock} from '../parts/stock';
 import type {Order, Part, Tool} from '../records';
 import {getReferencedRow} from '../tables';
 import type {RowsById} from '../tables';
@@ -97,7 +98,7 @@ export function listStockSignals<Type extends 'emptyStock' | 'lowStock'>(
 ): StockSignal<Type>[] {
   const status = type === 'emptyStock' ? 'empty' : 'low';
   return parts
-    .filter(part => !part.isDiscontinued && getStockStatus(part) === status)
+    .filter(part => getPartStatus(part) === status)
     .sort(compareByStock)
     .map(part => ({type, key: createSignalKey(type, part.id), part}));
 }

@@ -2,8 +2,9 @@ import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import uniq from 'lodash/uniq';
 import {shallowEqual} from 'react-redux';
 import {groupChecklistOrders} from '../../domain/orders/checklist';
+import {compareByName} from '../../domain/parts/stock';
 import type {ChecklistItem, Order} from '../../domain/records';
-import {compareNaturally, listDistinctTexts} from '../../utils/text';
+import {listDistinctTexts} from '../../utils/text';
 import {selectParts} from '../parts/selectors';
 import type {RootState} from '../types';
 import {selectOrderMonths, selectToolOrders} from './selectors';
@@ -27,9 +28,7 @@ export const selectTechnicianSuggestions = createSelector(
 
 /** The parts that a new line can use, by name. */
 export const selectAssignableParts = createSelector([selectParts], parts =>
-  parts
-    .filter(part => !part.isDiscontinued)
-    .sort((left, right) => compareNaturally(left.name, right.name)),
+  parts.filter(part => !part.isDiscontinued).sort(compareByName),
 );
 
 /** The checklist of the latest other order of `type`: on the same tool if it has one, or else on any. */

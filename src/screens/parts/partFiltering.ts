@@ -1,6 +1,6 @@
 import {getPartStatus} from '../../domain/parts/partStatus';
 import type {PartStatus} from '../../domain/parts/partStatus';
-import {compareByStock} from '../../domain/parts/stock';
+import {compareByName, compareByStock} from '../../domain/parts/stock';
 import type {Part} from '../../domain/records';
 import {compareNaturally} from '../../utils/text';
 import type {ListDefinition} from '../shared/SearchableListScreen';
@@ -14,10 +14,6 @@ const STATUS_RANKS: Record<PartStatus, number> = {
   sufficient: 2,
   discontinued: 3,
 };
-
-function compareByName(left: Part, right: Part): number {
-  return compareNaturally(left.name, right.name);
-}
 
 function compareByStatus(left: Part, right: Part): number {
   return STATUS_RANKS[getPartStatus(left)] - STATUS_RANKS[getPartStatus(right)];
