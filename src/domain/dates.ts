@@ -8,6 +8,8 @@ export type LocalDate = string;
 /** `YYYY-MM`. */
 export type Month = string;
 
+export type MonthPeriod = 'past' | 'current' | 'future';
+
 /** An ISO 8601 instant in UTC with milliseconds. String order is time order. */
 export type Timestamp = string;
 
@@ -41,6 +43,13 @@ export function createClock(instant: Date): Clock {
 
 export function getMonth(date: LocalDate): Month {
   return date.slice(0, 7);
+}
+
+export function getMonthPeriod(month: Month, today: LocalDate): MonthPeriod {
+  if (month === getMonth(today)) {
+    return 'current';
+  }
+  return month < getMonth(today) ? 'past' : 'future';
 }
 
 export function getDayOfMonth(date: LocalDate): number {

@@ -4,7 +4,7 @@ import {
   exceedsPercentage,
   multiplyExactly,
 } from '../arithmetic';
-import {countDaysInMonth, getDayOfMonth, getMonth} from '../dates';
+import {countDaysInMonth, getDayOfMonth, getMonthPeriod} from '../dates';
 import type {LocalDate, Month} from '../dates';
 import {moneySchema} from '../fieldSchemas';
 
@@ -41,10 +41,15 @@ export function getMonthProgress(
   today: LocalDate,
 ): MonthProgress {
   const dayCount = countDaysInMonth(month);
-  if (month === getMonth(today)) {
-    return {elapsedDayCount: getDayOfMonth(today), dayCount};
-  }
-  return {elapsedDayCount: month < getMonth(today) ? dayCount : 0, dayCount};
+  const elapsedDayCounts = {
+    past: dayCount,
+    current: getDayOfMonth(today),
+    future: 0,
+  };
+  return {
+    elapsedDayCount: elapsedDayCounts[getMonthPeriod(month, today)],
+    dayCount,
+  };
 }
 
 function getPaceStatus(

@@ -1,19 +1,9 @@
-import {getMonth} from '../dates';
-import type {LocalDate, Month} from '../dates';
+import type {MonthPeriod} from '../dates';
 import type {BudgetPace, PaceStatus} from './budget';
 import type {MonthlyCosts} from './monthlyCosts';
 
-export type MonthPeriod = 'past' | 'current' | 'future';
-
 export type BudgetStatus =
   PaceStatus | 'noBudget' | 'withinBudget' | 'notStarted';
-
-export function getMonthPeriod(month: Month, today: LocalDate): MonthPeriod {
-  if (month === getMonth(today)) {
-    return 'current';
-  }
-  return month < getMonth(today) ? 'past' : 'future';
-}
 
 /** Only the current month has a pace. An overrun is reported for any month. */
 export function getBudgetStatus(

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {FigureTiles} from '../../../components/ui';
 import type {FigureTile} from '../../../components/ui';
 import {calculateBudgetVarianceCents} from '../../../domain/costs/budgetStatus';
-import type {MonthPeriod} from '../../../domain/costs/budgetStatus';
+import type {MonthPeriod} from '../../../domain/dates';
 import type {MonthlyCosts} from '../../../domain/costs/monthlyCosts';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
 import {formatMonth} from '../../../utils/dateFormat';

@@ -10,10 +10,8 @@ import {
 } from '../../../components/ui';
 import type {BadgeProps} from '../../../components/ui';
 import {getBudgetStatus} from '../../../domain/costs/budgetStatus';
-import type {
-  BudgetStatus,
-  MonthPeriod,
-} from '../../../domain/costs/budgetStatus';
+import type {BudgetStatus} from '../../../domain/costs/budgetStatus';
+import type {MonthPeriod} from '../../../domain/dates';
 import type {MonthlyCosts} from '../../../domain/costs/monthlyCosts';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
 import {formatInteger} from '../../../utils/numberFormat';

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Button, Card, Stack, Text, TextButton} from '../../../components/ui';
-import type {MonthPeriod} from '../../../domain/costs/budgetStatus';
-import type {Month} from '../../../domain/dates';
+import type {Month, MonthPeriod} from '../../../domain/dates';
 import {selectToolRanking} from '../../../redux/costs/selectors';
 import {useAppSelector} from '../../../redux/hooks';
 import {formatInteger} from '../../../utils/numberFormat';
