@@ -1,20 +1,10 @@
-import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {useState} from 'react';
 import type {Timestamp} from '../../../domain/dates';
-
-const REFRESH_INTERVAL_MS = 10_000;
+import {useClockTick} from '../../../hooks/useClockTick';
 
 /** Returns the current time, refreshed often enough for a display in minutes. */
 export function useCurrentTime(): Timestamp {
   const [time, setTime] = useState(() => new Date());
-  useEffect(() => {
-    const refreshTime = (): void => setTime(new Date());
-    const intervalId = setInterval(refreshTime, REFRESH_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', refreshTime);
-    return () => {
-      clearInterval(intervalId);
-      subscription.remove();
-    };
-  }, []);
+  useClockTick(() => setTime(new Date()));
   return time.toISOString();
 }
