@@ -4,11 +4,12 @@ import {
   Screen,
   StackHeader,
 } from '../../components/layout';
-import {Button, IconButton} from '../../components/ui';
+import {Button} from '../../components/ui';
 import type {Part} from '../../domain/records';
 import type {StackScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../redux/hooks';
 import {selectPart, selectPartHistory} from '../../redux/parts/selectors';
+import {DetailActionButtons} from '../shared/DetailActionButtons';
 import {PartDetailList} from './detail/PartDetailList';
 import {usePartActions} from './detail/usePartActions';
 import {describePart} from './partLabels';
@@ -20,15 +21,10 @@ function PartDetail({part}: {part: Part}): ReactNode {
     <Screen
       header={
         <StackHeader title={part.name} subtitle={describePart(part)}>
-          <IconButton
-            icon="Pencil"
-            label="Edit part"
-            onPress={actions.editPart}
-          />
-          <IconButton
-            icon="EllipsisVertical"
-            label="More actions"
-            onPress={actions.openMenu}
+          <DetailActionButtons
+            recordName="part"
+            onEdit={actions.editPart}
+            onOpenMenu={actions.openMenu}
           />
         </StackHeader>
       }

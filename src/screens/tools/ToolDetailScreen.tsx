@@ -5,12 +5,13 @@ import {
   ScrollContent,
   StackHeader,
 } from '../../components/layout';
-import {Button, IconButton} from '../../components/ui';
+import {Button} from '../../components/ui';
 import type {ToolFigures} from '../../domain/tools/toolFigures';
 import {isActiveTool} from '../../domain/tools/toolRules';
 import type {StackScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../redux/hooks';
 import {selectToolFigures} from '../../redux/tools/figureSelectors';
+import {DetailActionButtons} from '../shared/DetailActionButtons';
 import {CounterCard} from './detail/CounterCard';
 import {DueNotice} from './detail/DueNotice';
 import {HealthCard} from './detail/HealthCard';
@@ -29,15 +30,10 @@ function ToolDetail({figures}: {figures: ToolFigures}): ReactNode {
     <Screen
       header={
         <StackHeader title={tool.number} subtitle={describeTool(tool)}>
-          <IconButton
-            icon="Pencil"
-            label="Edit tool"
-            onPress={actions.editTool}
-          />
-          <IconButton
-            icon="EllipsisVertical"
-            label="More actions"
-            onPress={actions.openMenu}
+          <DetailActionButtons
+            recordName="tool"
+            onEdit={actions.editTool}
+            onOpenMenu={actions.openMenu}
           />
         </StackHeader>
       }
